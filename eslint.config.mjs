@@ -11,7 +11,7 @@ export default defineConfig(
   { ignores: ['dist', '.cache', '.expo', 'ios', 'android', 'test-results'] },
   expo,
   {
-    files: ['**/*.{ts,tsx,mts}'],
+    files: ['**/*.{ts,tsx}'],
     rules: {
       ...Object.assign({}, ...typescript.configs.recommended.map((config) => config.rules)),
       // tsc checks imports, and these rules would parse every dependency again.

@@ -54,9 +54,8 @@ export interface TimingLine {
   laps: number;
   lastLap: number | null;
   lastLapStatus: TimeStatus;
+  /** The last lap's while the third has a time; otherwise those of the lap being driven. */
   sectors: Triple<SectorTime>;
-  /** How many of `sectors` belong to the lap being driven; the others are from the lap before. */
-  sectorsDone: number;
   /** One letter for each mini-sector, with a divider between sectors. */
   miniSectors: string;
   bestLap: number | null;
