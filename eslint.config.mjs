@@ -45,7 +45,10 @@ export default defineConfig(
   {
     files: ['timing/**'],
     ignores: tests,
-    rules: forbidImports('^(?!\\.|zod)|/(src|relay|stand-in|cli)/', 'timing/ is pure: no React, Node or I/O.'),
+    rules: forbidImports(
+      '^(?!\\.|zod|jwt-decode)|/(src|relay|stand-in|cli)/',
+      'timing/ is pure: no React, Node or I/O.',
+    ),
   },
   {
     files: ['src/**', 'App.tsx'],
