@@ -1,7 +1,7 @@
 import expo from 'eslint-config-expo/flat.js';
 import i18next from 'eslint-plugin-i18next';
 import { defineConfig } from 'eslint/config';
-import typescript from 'typescript-eslint';
+import { configs as typescript } from 'typescript-eslint';
 
 const tests = ['**/*.test.{ts,tsx}', '**/testing/**', 'e2e/**'];
 const forbidImports = (regex, message) => ({ 'no-restricted-imports': ['error', { patterns: [{ regex, message }] }] });
@@ -13,7 +13,7 @@ export default defineConfig(
   {
     files: ['**/*.{ts,tsx}'],
     rules: {
-      ...Object.assign({}, ...typescript.configs.recommended.map((config) => config.rules)),
+      ...Object.assign({}, ...typescript.recommended.map((config) => config.rules)),
       // tsc checks imports, and these rules would parse every dependency again.
       'import/namespace': 'off',
       'import/no-unresolved': 'off',

@@ -1,0 +1,37 @@
+/** The deepest real topic nests 8 levels. */
+export const MAX_NESTING = 32;
+/** How far past its end a list may be patched; a few updates can be lost, but not thousands. */
+const MAX_LIST_HOLE = 1000;
+
+type Container = Record<string, unknown>;
+
+const isContainer = (value: unknown): value is Container => typeof value === 'object' && value !== null;
+
+/** A payload that holds a topic's whole state rather than a change to it. */
+export const isSnapshot = (delta: unknown): boolean => isContainer(delta) && delta._kf === true;
+
+/**
+ * Applies one of the feed's updates, changing `state` where it can, and returns the result.
+ * The result shares nothing with `delta`.
+ */
+export function mergeDelta(state: unknown, delta: unknown): unknown {
+  return mergeAtDepth(isSnapshot(delta) ? undefined : state, delta, 0);
+}
+
+function mergeAtDepth(state: unknown, delta: unknown, depth: number): unknown {
+  if (!isContainer(delta)) return delta;
+  if (depth >= MAX_NESTING) throw new RangeError(`The feed's data nests deeper than ${MAX_NESTING} levels`);
+  if (Array.isArray(delta)) return delta.map((item) => mergeAtDepth(undefined, item, depth + 1));
+
+  const target = isContainer(state) ? state : {};
+  const list = Array.isArray(target) ? target : null;
+  for (const key in delta) {
+    const value = delta[key];
+    if (key === '_deleted') {
+      if (Array.isArray(value)) for (const gone of value) if (gone !== 'length') delete target[String(gone)];
+    } else if (list ? Number(key) < list.length + MAX_LIST_HOLE : key !== '_kf' && key !== '__proto__') {
+      target[key] = isContainer(value) ? mergeAtDepth(target[key], value, depth + 1) : value;
+    }
+  }
+  return target;
+}

@@ -1,0 +1,76 @@
+import { PHASES } from '../model/session';
+import type { DecoderContext } from './DecoderContext';
+import { duration, fields, instant, items, positive, truthy } from './values';
+
+const TWENTY_CAR_ENTRIES = [20, 15, 10];
+
+/** Follows how far the session has got: its phase, clock, lap and part. */
+export class Progress {
+  /** The session is over, and what the feed still sends belongs to the next one on the bill. */
+  closed = false;
+  private clockStoppedMs: number | null = null;
+
+  constructor(private readonly context: DecoderContext) {}
+
+  readPhase(): void {
+    const { context } = this;
+    const phase = PHASES.find((known) => known === context.topic('SessionStatus').Status);
+    if (!phase) return;
+    const partsRemain = context.qualifying && (context.part ?? 1) < context.entries.length;
+    if (context.started && context.finalised && phase !== 'Finalised' && phase !== 'Ends' && !partsRemain) {
+      this.closed = true;
+      return;
+    }
+    context.phase = phase;
+    context.started ||= phase === 'Started';
+    this.closed = context.started && phase === 'Ends';
+    context.record('phase', phase);
+
+    // A race's clock is its time limit, which the feed lets run on past the flag.
+    const over = context.finalised || (context.racing && phase === 'Finished');
+    this.clockStoppedMs = over ? (this.clockStoppedMs ?? context.now) : null;
+    this.readClock();
+    this.readLapCount();
+  }
+
+  readClock(): void {
+    const { context, clockStoppedMs } = this;
+    const clock = context.topic('ExtrapolatedClock');
+    const remainingMs = duration(clock.Remaining);
+    if (remainingMs === null) return;
+    const utcMs = instant(clock.Utc);
+    const sinceMs = utcMs === null ? context.now : utcMs - context.zeroUtcMs;
+    const running = truthy(clock.Extrapolating);
+    if (running && clockStoppedMs !== null) {
+      const leftMs = Math.max(0, remainingMs - Math.max(0, clockStoppedMs - sinceMs));
+      context.record('countdown', { remainingMs: leftMs, sinceMs: clockStoppedMs, running: false });
+    } else {
+      context.record('countdown', { remainingMs, sinceMs, running });
+    }
+  }
+
+  readLapCount(): void {
+    const { context } = this;
+    if (!context.racing) return;
+    const count = context.topic('LapCount');
+    // The count can read 0 of 0, even for a whole first lap.
+    context.lap = positive(count.CurrentLap) ?? context.lap ?? (context.started ? 1 : null);
+    context.totalLaps = positive(count.TotalLaps) ?? context.totalLaps;
+    if (context.lap !== null) context.record('lapCount', { lap: context.lap, totalLaps: context.totalLaps });
+  }
+
+  readPart(): void {
+    const { context } = this;
+    if (!context.qualifying) return;
+    const timing = context.topic('TimingData');
+    const announced = items(context.topic('SessionData').Series).map((entry) => positive(entry.QualifyingPart) ?? 0);
+    const part = Math.max(positive(timing.SessionPart) ?? 0, announced.findLast((value) => value > 0) ?? 0);
+    const entries = Object.values(fields(timing.NoEntries)).flatMap((count) => positive(count) ?? []);
+    context.entries = entries.length > 1 ? entries : TWENTY_CAR_ENTRIES;
+    if (part === 0) return;
+    context.part = part;
+    const [running, goingThrough] = [context.entries[part - 1], context.entries[part]];
+    const dropZone = running && goingThrough ? { from: goingThrough + 1, to: running } : null;
+    context.record('qualifying', { part, dropZone });
+  }
+}
