@@ -104,6 +104,7 @@ export class Field {
     if (position === 0) return;
     const before = context.lines.get(car);
     const line = timingLineFrom(car, position, this.tyres.get(car) ?? NO_TYRE, context);
+    line.bestLapNumber = this.laps.bestLapNumber(line);
     if (before) this.pits.observe(before, line);
     const ranOn = line.laps !== before?.laps || line.stops !== before.stops;
     if (ranOn || line.finished !== before.finished || line.retired !== before.retired) {

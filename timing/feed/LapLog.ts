@@ -27,7 +27,14 @@ export class LapLog {
   private readonly ending = new Map<string, EndingLap>();
   private readonly bestSectors = new Map<string, Triple<number | null>>();
 
+  private readonly lapOfTime = new Map<string, number>();
+
   constructor(private readonly context: DecoderContext) {}
+
+  /** When a best lap is deleted the feed goes back to the time before, but keeps the deleted lap's number. */
+  bestLapNumber({ driverNumber, bestLap, bestLapNumber }: TimingLine): number | null {
+    return bestLapNumber && Math.min(bestLapNumber, this.lapOfTime.get(`${driverNumber} ${bestLap}`) ?? Infinity);
+  }
 
   observe(before: TimingLine, line: TimingLine): void {
     const { context } = this;
@@ -69,6 +76,7 @@ export class LapLog {
     const time = timeMs ?? (repeated ? line.lastLap : null);
     const record = { driverNumber, lap, offsetMs, timeMs: time, sectors, position, gapToLeader, pitted, qualiPart };
     context.recordOnce('lap', record, `${driverNumber} ${lap}`);
+    if (time === line.bestLap && lap === line.bestLapNumber) this.lapOfTime.set(`${driverNumber} ${time}`, lap);
     this.placeAfterLap(driverNumber, lap, position);
     this.improveBestSectors(driverNumber, sectors);
   }

@@ -82,8 +82,7 @@ function gaps(raw: Fields, position: number, part: number | null, context: Decod
 /** The feed counts a stop on entry, even when the car is coming in for good. */
 function completedStops(raw: Fields, before: TimingLine | undefined): number {
   const entered = positive(raw.NumberOfPitStops) ?? 0;
-  const stillIn = raw.InPit === true || (before?.inPit === false && entered > before.stops && raw.PitOut !== true);
-  return stillIn ? Math.min(entered, Math.max(before?.stops ?? 0, entered - 1)) : entered;
+  return raw.InPit === true ? Math.min(entered, Math.max(before?.stops ?? 0, entered - 1)) : entered;
 }
 
 /** One car's merged `TimingData` as a line. Lists that have not changed keep their identity. */
