@@ -1,0 +1,48 @@
+/** Who, where and when. These come before or after any statement. */
+export const DETAILS = {
+  incident: /INCIDENTS?/,
+  involving: /INVOLVING {cars}/,
+  involvingMany: /INVOLVING (MULTIPLE|SEVERAL) CARS/,
+  turn: /(AT |IN )?TURN {turn}/,
+  twoTurns: /(AT |IN )?TURNS? {turn}( AND |\/|-){otherTurn}/,
+  lap: /(ON )?LAP {lap}/,
+  firstLap: /FIRST LAP/,
+  part: /(IN )?\(?{part}\)?/,
+  zone: /IN ZONE {number}/,
+  pitLane: /((IN|AT) (THE )?)?PIT ?LANE/,
+  pitEntry: /((IN|AT) (THE )?)?PIT (LANE )?ENTRY( ROAD)?/,
+  pitExit: /((IN|AT) (THE )?)?PIT (LANE )?EXIT( ROAD)?/,
+  safetyCarLine: /AT (THE )?SAFETY CAR LINE/,
+  behindSafetyCar: /BEHIND (THE )?SAFETY CAR/,
+  underSafetyCar: /UNDER (THE )?SAFETY CAR( CONDITIONS)?/,
+  underVirtual: /UNDER (THE )?(VIRTUAL SAFETY CAR|VSC)( CONDITIONS)?/,
+  underYellow: /(UNDER|FOR) YELLOW FLAGS?/,
+  underDoubleYellow: /(UNDER|FOR) DOUBLE (WAVED )?YELLOW( FLAG)?S?/,
+  underRed: /UNDER RED FLAGS?( CONDITIONS)?/,
+  clock: /(TIMED AT |AT )?\(?{clock}\)?/,
+  inLap: /\(PIT\)/,
+  nextLap: /\(NEXT LAP\)/,
+  nextInLap: /\(NEXT LAP PIT\)/,
+  offenceCount: /\({number}(ST|ND|RD|TH) OFFENCE\)/,
+};
+
+/** What a message may open with. */
+export const PREFIXES = {
+  stewards: /(FIA )?STEWARDS ?:/,
+  correction: /CORRECTION ?(:|-)/,
+  update: /UPDATED? ?(:|-)/,
+};
+
+/** The names that race control gives to sessions. */
+export const SESSIONS = {
+  session: /SESSION/,
+  race: /(RACE|GRAND PRIX)/,
+  sprint: /SPRINT( RACE| SESSION)?/,
+  qualifying: /QUALIFYING( SESSION)?/,
+  sprintQualifying: /SPRINT (QUALIFYING|SHOOTOUT)( SESSION)?/,
+  practice1: /(FIRST (FREE )?PRACTICE( SESSION)?|(FREE )?PRACTICE 1|F?P1)/,
+  practice2: /(SECOND (FREE )?PRACTICE( SESSION)?|(FREE )?PRACTICE 2|F?P2)/,
+  practice3: /(THIRD (FREE )?PRACTICE( SESSION)?|(FREE )?PRACTICE 3|F?P3)/,
+  formula2: /F2 RACE/,
+  formula3: /F3 RACE/,
+};
