@@ -3,6 +3,7 @@ import type { FeedBatch, SampleFrame, SessionTopic } from '../model/events';
 import { DecoderContext } from './DecoderContext';
 import { Field } from './Field';
 import { isSnapshot, mergeDelta } from './merge';
+import { Placeholders } from './Placeholders';
 import * as plain from './plainTopics';
 import { Progress } from './progress';
 import { readSamples, type Inflate, type SampleTopicName } from './samples';
@@ -53,6 +54,7 @@ export class FeedDecoder {
   private readonly context: DecoderContext;
   private readonly progress: Progress;
   private readonly field: Field;
+  private readonly placeholders = new Placeholders();
 
   constructor(private readonly options: DecoderOptions) {
     this.context = new DecoderContext(options.type, options.zeroUtcMs);
@@ -90,6 +92,7 @@ export class FeedDecoder {
 
   private samples(topic: SampleTopicName, data: unknown): SampleFrame[] {
     const frames = readSamples(topic, data, this.options.inflate, this.options.zeroUtcMs);
+    if (topic === 'Position.z') for (const frame of frames) this.placeholders.strip(frame);
     return frames.filter(([offsetMs]) => offsetMs >= 0 && Math.abs(offsetMs - this.context.now) <= MAX_SAMPLE_SKEW_MS);
   }
 

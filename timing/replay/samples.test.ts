@@ -33,6 +33,17 @@ describe('positions', () => {
     expect([at(21)?.x, at(28.5)?.x, at(29.5)?.x]).toEqual([100, 100, 250]);
   });
 
+  it('never pass through a point where the feed parks the cars that it has lost', () => {
+    const lost = { Status: 'OnTrack', X: 700, Y: 700, Z: 10 };
+    const Position = [{ Timestamp: utcAt(5), Entries: { 1: lost, 2: lost, 3: lost } }];
+    const at = carAt([[5, 'Position.z', packed({ Position })], fix(20, 100), fix(21, 700, 700), fix(22, 300)]);
+    expect([at(5), at(21)?.x]).toEqual([null, 200]);
+  });
+
+  it('do not follow a leap that no car could make', () => {
+    expect(carAt([fix(20, 100), fix(20.3, 9000)])(20.15)?.x).toBe(100);
+  });
+
   it('fade in place across a hole', () => {
     const at = carAt([fix(20, 100), fix(40, 9000)]);
     expect([at(21.5), at(30), at(40)]).toMatchObject([{ x: 100, presence: 0.5 }, null, { x: 9000, presence: 1 }]);
