@@ -1,6 +1,7 @@
 import { findFeatures } from './features';
 import { fitLine } from './fitLine';
-import { traceCleanLaps, type LapSource } from './lapTraces';
+import type { LapSource } from './lapSource';
+import { traceCleanLaps } from './lapTraces';
 import type { CircuitLayout, Point } from './layout';
 import { tracePitLane } from './pitLane';
 import { findSectorLines, findStartLine } from './timingLines';
@@ -9,10 +10,11 @@ const roundPoint = ({ x, y, z }: Point): Point => ({ x: Math.round(x), y: Math.r
 
 /** Draws a circuit from the laps of one session. Null where they are too few or too rough to trust. */
 export async function buildCircuit(circuitKey: number, source: LapSource): Promise<CircuitLayout | null> {
-  const fitted = fitLine(await traceCleanLaps(source));
+  const fitted = await fitLine(await traceCleanLaps(source));
   if (!fitted) return null;
   const features = findFeatures(circuitKey, fitted.loop, findStartLine(fitted.loop, fitted.traces));
   const loop = fitted.loop.startingAt(features.start);
+  const { pitLane, pitLaneMeasured } = await tracePitLane(loop, source);
   return {
     circuitKey,
     points: loop.points.map(roundPoint),
@@ -25,7 +27,8 @@ export async function buildCircuit(circuitKey: number, source: LapSource): Promi
     estimated: features.estimated,
     sectorLines: findSectorLines(loop, fitted.traces).map(Math.round),
     marshalSectors: features.marshalSectors.map(Math.round),
-    pitLane: (await tracePitLane(loop, source)).map(roundPoint),
+    pitLane: pitLane.map(roundPoint),
+    pitLaneMeasured,
     borrowed: false,
   };
 }

@@ -21,6 +21,9 @@ const WORST_HEADING_TOLERANCE = 35;
 const BEND_REACH = 25 * METRE;
 /** Degrees over `BEND_REACH`: a radius of about 300 m. */
 const GENTLEST_BEND = 4.5;
+/** A radius of about 30 m: where no corner is listed, a chicane has been added. */
+const SHARP_BEND = 45;
+const CORNER_EXTENT = 80 * METRE;
 const SMALLEST_CORNER = 20;
 const TYPICAL_MARSHAL_SECTOR = 280 * METRE;
 
@@ -57,6 +60,12 @@ function placeFigures(figures: CircuitFigures, loop: Loop, timedStart: number): 
     if (mean < best.mean) best = { start, mean, worst: Math.max(...errors) };
   }
   if (best.mean > MEAN_HEADING_TOLERANCE || best.worst > WORST_HEADING_TOLERANCE) return null;
+
+  const listed = figures.cornersM.map((metres) => best.start + metres * scale);
+  const isUnlistedCorner = (distance: number) =>
+    Math.abs(loop.turnAt(distance, BEND_REACH)) > SHARP_BEND &&
+    listed.every((corner) => Math.abs(wrapSigned(distance - corner, loop.length)) > CORNER_EXTENT);
+  if (loop.points.some((_, index) => isUnlistedCorner(index * loop.spacing))) return null;
 
   let number = 0;
   return {

@@ -7,8 +7,8 @@ import { Loop } from './Loop';
 const STRAY = 15 * METRE;
 const STRAY_SHARE = 0.02;
 const PASSES = 2;
-/** Each point is fitted to this many samples on either side at least, which are closer together in slow corners. */
-const NEIGHBOURS = 5;
+/** Each point is fitted to about a second of driving on either side: long on a straight, short in a hairpin. */
+const NEIGHBOURS_PER_LAP = 4;
 const PLAN_REACH = 20 * METRE;
 const HEIGHT_REACH = 70 * METRE;
 
@@ -17,16 +17,20 @@ interface Reading {
   point: Point;
 }
 
+/** Lets other requests, or the next frame, run between the steps of a fit. */
+const giveWay = (): Promise<void> => new Promise((resolve) => setTimeout(resolve));
+
 /** One smooth line through the laps that agree with each other, or null where most do not. */
-export function fitLine(traces: readonly LapTrace[]): { loop: Loop; traces: LapTrace[] } | null {
+export async function fitLine(traces: readonly LapTrace[]): Promise<{ loop: Loop; traces: LapTrace[] } | null> {
   for (const seed of mostTypicalFirst(traces)) {
+    await giveWay();
     let loop = Loop.through(seed.outline);
     const agreeing = traces.filter(({ outline }) => {
       const strays = loop.follow(outline).filter(({ offset }) => offset > STRAY);
       return strays.length <= outline.length * STRAY_SHARE;
     });
     if (agreeing.length * 2 < traces.length) continue;
-    for (let pass = 0; pass < PASSES; pass++) loop = refit(loop, agreeing);
+    for (let pass = 0; pass < PASSES; pass++) loop = await refit(loop, agreeing);
     return { loop, traces: agreeing };
   }
   return null;
@@ -41,7 +45,8 @@ function mostTypicalFirst(traces: readonly LapTrace[]): LapTrace[] {
   return measured.sort((a, b) => Math.abs(a.length - typical) - Math.abs(b.length - typical)).map(({ trace }) => trace);
 }
 
-function refit(loop: Loop, traces: readonly LapTrace[]): Loop {
+async function refit(loop: Loop, traces: readonly LapTrace[]): Promise<Loop> {
+  await giveWay();
   const readings = traces
     .flatMap(({ samples }) =>
       loop
@@ -53,14 +58,16 @@ function refit(loop: Loop, traces: readonly LapTrace[]): Loop {
   const unrolled = [-loop.length, 0, loop.length].flatMap((shift) =>
     readings.map(({ distance, point }) => ({ distance: distance + shift, point })),
   );
+  await giveWay();
+  const neighbours = NEIGHBOURS_PER_LAP * traces.length + 1;
   let next = readings.length;
   return Loop.through(
     loop.points.map((_, index) => {
       const distance = index * loop.spacing;
       while (unrolled[next]!.distance < distance) next++;
       const sparse = Math.max(
-        distance - unrolled[next - NEIGHBOURS]!.distance,
-        unrolled[next + NEIGHBOURS - 1]!.distance - distance,
+        distance - unrolled[next - neighbours]!.distance,
+        unrolled[next + neighbours - 1]!.distance - distance,
       );
       const { x, y } = localFit(unrolled, next, distance, Math.max(PLAN_REACH, sparse));
       const { z } = localFit(unrolled, next, distance, Math.max(HEIGHT_REACH, sparse));

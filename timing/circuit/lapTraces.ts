@@ -1,12 +1,7 @@
 import type { Lap, PositionSample } from '../model/session';
 import { gapBetween, pathLength, tidyPath, turnAt } from './geometry';
+import type { LapSource } from './lapSource';
 import { METRE, type Point } from './layout';
-
-/** What a circuit is drawn from. Samples are asked for lap by lap, so that only a few minutes need loading. */
-export interface LapSource {
-  laps: readonly Lap[];
-  samples(driverNumber: string, fromMs: number, toMs: number): Promise<readonly PositionSample[]>;
-}
 
 export interface LapTrace {
   lap: Lap;
@@ -34,7 +29,8 @@ export async function traceCleanLaps(source: LapSource): Promise<LapTrace[]> {
   const traces: LapTrace[] = [];
   for (const { lap, timeMs } of timed) {
     const startMs = lap.offsetMs - timeMs;
-    const samples = await source.samples(lap.driverNumber, startMs - MARGIN_MS, lap.offsetMs + MARGIN_MS);
+    const sent = await source.samples(lap.driverNumber, startMs - MARGIN_MS, lap.offsetMs + MARGIN_MS);
+    const samples = sent.filter((sample, index) => index === 0 || gapBetween(sent[index - 1]!, sample) > 0);
     const outline = closeOutline(samples.filter(({ offsetMs }) => offsetMs >= startMs && offsetMs < lap.offsetMs));
     if (isDrivable(outline)) traces.push({ lap, samples, outline });
     if (traces.length === ENOUGH_LAPS) break;

@@ -34,6 +34,8 @@ export const circuitLayoutSchema = z.object({
   marshalSectors: z.array(z.number()),
   /** From pit entry to pit exit; empty where no car drove through. */
   pitLane: z.array(pointSchema),
+  /** False for a lane sketched between the places where cars left the feed and came back. */
+  pitLaneMeasured: z.boolean(),
   /** Drawn from another year's laps. */
   borrowed: z.boolean(),
 });

@@ -1,61 +1,91 @@
-import type { Lap, PositionSample } from '../model/session';
-import { between, gapBetween, pathLength, tidyPath, wrap } from './geometry';
-import type { LapSource } from './lapTraces';
-import { METRE, type Point } from './layout';
-import type { Loop } from './Loop';
+import { between, gapBetween, pathLength, rotate, tidyPath, wrap } from './geometry';
+import type { LapSource } from './lapSource';
+import { METRE, type CircuitLayout, type Point } from './layout';
+import type { Loop, Place } from './Loop';
 
 const ENOUGH_VISITS = 3;
-const MOST_TRIES = 40;
-const APPROACH_MS = 45_000;
-const LONGEST_VISIT_MS = 20 * 60_000;
+const MOST_TRIES = 20;
+const APPROACH_MS = 20_000;
+const LONGEST_VISIT_S = 15 * 60;
 const OFF_THE_ROAD = 5 * METRE;
+const FURTHEST_FROM_ROAD = 150 * METRE;
 const SHORTEST_LANE = 200 * METRE;
 const LONGEST_LANE = 1500 * METRE;
 const LONGEST_STEP = 100 * METRE;
 /** A lane meets the road at a shallow angle, about this far from where it is clearly apart. */
 const MERGE = 25 * METRE;
+const SKETCH_OFFSET = 25 * METRE;
 
-/** The path that cars take beside the start of `loop` between an in-lap and an out-lap; empty if none did. */
-export async function tracePitLane(loop: Loop, source: LapSource): Promise<Point[]> {
-  const lanes: Point[][] = [];
-  for (const { driverNumber, fromMs, toMs } of briefestVisits(source.laps).slice(0, MOST_TRIES)) {
-    const lane = findDetour(loop, await source.samples(driverNumber, fromMs, toMs));
-    if (lane) lanes.push(lane);
-    if (lanes.length === ENOUGH_VISITS) break;
+/** Where a car left the road and rejoined it, and its path in between if the feed gave one. */
+interface Visit {
+  entry: number;
+  exit: number;
+  path: Point[] | null;
+}
+
+/** The pit lane as cars drove it. Some feeds hide cars in the lane, which is then sketched between its two ends. */
+export async function tracePitLane(
+  loop: Loop,
+  source: LapSource,
+): Promise<Pick<CircuitLayout, 'pitLane' | 'pitLaneMeasured'>> {
+  const stops = source.pitStops.filter(({ durationS }) => durationS < LONGEST_VISIT_S);
+  const visits: Visit[] = [];
+  for (const stop of stops.sort((a, b) => a.durationS - b.durationS).slice(0, MOST_TRIES)) {
+    const exitMs = stop.offsetMs + stop.durationS * 1000;
+    const visit = findVisit(
+      loop,
+      await source.samples(stop.driverNumber, stop.offsetMs - APPROACH_MS, exitMs + APPROACH_MS),
+    );
+    if (visit) visits.push(visit);
+    if (visits.filter(({ path }) => path).length === ENOUGH_VISITS) break;
   }
-  const typical = lanes.sort((a, b) => pathLength(a) - pathLength(b))[Math.floor((lanes.length - 1) / 2)];
-  return typical ? roundOff(roundOff(typical)) : [];
+  const driven = visits.filter(({ path }) => path);
+  const spanOf = ({ entry, exit }: Visit) => wrap(exit - entry, loop.length);
+  const candidates = (driven.length > 0 ? driven : visits).sort((a, b) => spanOf(a) - spanOf(b));
+  const typical = candidates[Math.floor(candidates.length / 2)];
+  if (!typical) return { pitLane: [], pitLaneMeasured: false };
+  const lane = [
+    loop.pointAt(typical.entry - MERGE),
+    ...(typical.path ?? sketchLane(loop, typical)),
+    loop.pointAt(typical.exit + MERGE),
+  ];
+  return { pitLane: roundOff(roundOff(lane)), pitLaneMeasured: typical.path !== null };
 }
 
-function briefestVisits(laps: readonly Lap[]): { driverNumber: string; fromMs: number; toMs: number }[] {
-  const previous = new Map<string, Lap>();
-  return laps
-    .flatMap((lap) => {
-      const inLap = previous.get(lap.driverNumber);
-      previous.set(lap.driverNumber, lap);
-      if (!lap.pitted || !inLap?.pitted || lap.offsetMs - inLap.offsetMs > LONGEST_VISIT_MS) return [];
-      return { driverNumber: lap.driverNumber, fromMs: inLap.offsetMs - APPROACH_MS, toMs: lap.offsetMs };
-    })
-    .sort((a, b) => a.toMs - a.fromMs - (b.toMs - b.fromMs));
-}
-
-function findDetour(loop: Loop, samples: readonly PositionSample[]): Point[] | null {
-  const path = tidyPath(samples, 20 * METRE);
-  const places = loop.follow(path);
-  let left = -1;
-  for (const [index, place] of places.entries()) {
+function findVisit(loop: Loop, samples: readonly Point[]): Visit | null {
+  const nearRoad = loop
+    .follow(samples)
+    .flatMap(({ offset }, index) => (offset < FURTHEST_FROM_ROAD ? samples[index]! : []));
+  const path = tidyPath(nearRoad, 20 * METRE);
+  let left: { place: Place; index: number } | null = null;
+  for (const [index, place] of loop.follow(path).entries()) {
     if (place.offset > OFF_THE_ROAD) continue;
-    const detour = path.slice(left + 1, index);
-    if (left >= 0 && detour.length > 0) {
-      const [entry, exit] = [places[left]!.distance, place.distance];
-      const lane = [loop.pointAt(entry - MERGE), ...detour, loop.pointAt(exit + MERGE)];
-      const passesTheStart = exit < entry && wrap(exit - entry, loop.length) < LONGEST_LANE;
-      const unbroken = detour.every((point, step) => gapBetween(path[left + step]!, point) < LONGEST_STEP);
-      if (passesTheStart && unbroken && pathLength(detour) > SHORTEST_LANE) return lane;
+    const span = left ? wrap(place.distance - left.place.distance, loop.length) : 0;
+    if (left && place.distance < left.place.distance && span > SHORTEST_LANE && span < LONGEST_LANE) {
+      const driven = path.slice(left.index, index + 1);
+      const isUnbroken = driven.slice(1).every((point, step) => gapBetween(driven[step]!, point) < LONGEST_STEP);
+      const isWhole = isUnbroken && pathLength(driven) < LONGEST_LANE;
+      return { entry: left.place.distance, exit: place.distance, path: isWhole ? driven.slice(1, -1) : null };
     }
-    left = index;
+    left = { place, index };
   }
   return null;
+}
+
+/** Beside the road on the infield, where nearly all circuits have their pits. */
+function sketchLane(loop: Loop, { entry, exit }: Visit): Point[] {
+  const area = loop.points.reduce((sum, to, index) => {
+    const from = loop.points.at(index - 1)!;
+    return sum + from.x * to.y - to.x * from.y;
+  }, 0);
+  const span = wrap(exit - entry, loop.length) - 2 * MERGE;
+  const steps = Math.round(span / MERGE);
+  return Array.from({ length: steps + 1 }, (_, step) => {
+    const distance = entry + MERGE + (span * step) / steps;
+    const road = loop.pointAt(distance);
+    const aside = rotate({ x: 0, y: Math.sign(area) * SKETCH_OFFSET }, loop.headingAt(distance, MERGE));
+    return { x: road.x + aside.x, y: road.y + aside.y, z: road.z };
+  });
 }
 
 /** Chaikin's corner cutting, with both ends held. */
