@@ -1,3 +1,4 @@
+import type { ZodType } from 'zod';
 import type { SeasonId, SessionHeader } from '../timing/model/calendar';
 import type { ReplayManifest } from '../timing/replay/manifest';
 import type { Chunk } from '../timing/replay/chunk';
@@ -11,14 +12,32 @@ export interface Archive {
   read(path: string, token: ViewerToken): Promise<Buffer | null>;
   /** Folders only: the paths of the sessions that are there for a year. */
   sessionPaths?(year: number): Promise<string[]>;
+  /** Folders only: a text that changes when any of a session's files does. */
+  stamp?(sessionPath: string): Promise<string>;
 }
 
 /** Where a season's data comes from. The demo has its own, so that it never mixes with real data. */
 export interface Source {
   id: 'real' | 'demo';
+  /** Names the host or folder behind it. Every stored key holds it, so that one's data is never served as another's. */
+  scope: string;
   archive: Archive;
   /** The origin that serves `/signalrcore`; null with `--archive`. */
   hubOrigin: string | null;
+}
+
+export interface Sources {
+  real: Source;
+  demo: Source;
+  of(season: SeasonId): Source;
+}
+
+/** Small values that outlive the relay. */
+export interface Store {
+  /** Null when the value is absent, damaged, of another format version or not what the schema describes. */
+  read<T>(key: string, schema: ZodType<T>): Promise<T | null>;
+  /** Never rejects: a value that cannot be kept is worked out again next time. */
+  write(key: string, value: unknown): Promise<void>;
 }
 
 /** Knows which sessions exist. */

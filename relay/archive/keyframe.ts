@@ -1,0 +1,21 @@
+import { setImmediate } from 'node:timers/promises';
+import { mergeDelta } from '../../timing/feed/merge';
+import { readStream } from '../../timing/feed/streamLines';
+
+const LINES_PER_TURN = 200;
+
+/** The final state of a stream, as its keyframe file would hold it. Null when no line can be read. */
+export async function keyframeOf(stream: Buffer): Promise<Buffer | null> {
+  let state: unknown;
+  let lines = 0;
+  for (const { data } of readStream(stream.toString())) {
+    try {
+      state = mergeDelta(state, data);
+    } catch {
+      // A line that nests too deep is skipped, like a torn one.
+    }
+    // Other requests get their turn while a long stream is merged.
+    if (++lines % LINES_PER_TURN === 0) await setImmediate();
+  }
+  return state === undefined ? null : Buffer.from(JSON.stringify(state));
+}
