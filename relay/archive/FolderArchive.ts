@@ -60,11 +60,11 @@ export class FolderArchive implements Archive {
   }
 
   /** Null when the path is absent, or is a link that leads out of the folder. */
-  private async open<T>(path: string, use: (realPath: string) => Promise<T>): Promise<T | null> {
+  private async open<T>(path: string, action: (realPath: string) => Promise<T>): Promise<T | null> {
     const segments = segmentsOf(path);
     try {
       const [root, target] = await Promise.all([realpath(this.folder), realpath(join(this.folder, ...segments))]);
-      if (target.startsWith(join(root, sep))) return await use(target);
+      if (target.startsWith(join(root, sep))) return await action(target);
       this.log.warn(`Ignoring ${path}: it is a link that leads out of the archive folder.`);
       return null;
     } catch (error) {
