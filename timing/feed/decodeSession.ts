@@ -5,7 +5,6 @@ import { CHUNK_MS, chunkIndexAt, type Chunk } from '../replay/chunk';
 import { REPLAY_VERSION, type ReplayManifest } from '../replay/manifest';
 import { Timeline } from '../replay/Timeline';
 import { FEED_TOPICS, FeedDecoder, MAX_SAMPLE_SKEW_MS, SPARE_TIMING_TOPIC, TOPIC_PROVIDES } from './FeedDecoder';
-import type { FeedTopic } from './FeedDecoder';
 import { mergeDelta } from './merge';
 import type { Inflate } from './samples';
 import { readSessionInfo } from './sessionInfo';
@@ -36,9 +35,13 @@ export function headerOf(sessionInfoStream: string): SessionHeader {
   throw problem;
 }
 
-/** Every record of every stream, in order of time. */
-function* interleave(streams: SessionStreams, onSkip: () => void): Generator<[FeedTopic, StreamRecord], void> {
-  const readers = FEED_TOPICS.map((topic) => {
+/** Every record of these topics' streams, in order of time. */
+export function* interleave<Topic extends string>(
+  streams: SessionStreams,
+  topics: readonly Topic[],
+  onSkip?: () => void,
+): Generator<[Topic, StreamRecord], void> {
+  const readers = topics.map((topic) => {
     const stream = topic === 'TimingData' ? streams.TimingData?.trim() || streams[SPARE_TIMING_TOPIC] : streams[topic];
     const records = readStream(stream ?? '', onSkip);
     return { topic, records, next: records.next().value };
@@ -79,7 +82,7 @@ export function decodeSession(
   };
 
   timeline.append(decoder.read('', null, 0));
-  for (const [topic, { offsetMs, data }] of interleave(streams, () => tornLines++)) {
+  for (const [topic, { offsetMs, data }] of interleave(streams, FEED_TOPICS, () => tornLines++)) {
     const batch = decoder.read(topic, data, offsetMs);
     timeline.append(batch);
     const hollow = topic === 'Position.z' && !batch.positions.some(([, cars]) => Object.keys(cars).length > 0);
