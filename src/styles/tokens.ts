@@ -1,3 +1,5 @@
+import type { Compound } from '../../timing/model/session';
+
 /** Every text colour here reaches a contrast of 4.5 on `night`, `panel` and `lifted`. */
 export const palette = {
   night: '#081D2C',
@@ -37,3 +39,21 @@ export const radii = { tag: 4, button: 8, row: 10, card: 12, segmented: 14, popu
 export const mono = { regular: 'JetBrainsMono_500Medium', bold: 'JetBrainsMono_700Bold' } as const;
 
 export const TOUCH_TARGET = 44;
+
+export type Tone = keyof typeof palette;
+export type Accent = Extract<Tone, 'sky' | 'lime'>;
+
+/** Laid over whatever is pressed. */
+export const pressTint = `${palette.chalk}33`;
+
+export const compoundTone: Record<Compound, Tone> = {
+  SOFT: 'stop',
+  MEDIUM: 'caution',
+  HARD: 'chalk',
+  INTERMEDIATE: 'personalBest',
+  WET: 'sky',
+  UNKNOWN: 'ash',
+  SUPERSOFT: 'safetyCar',
+  ULTRASOFT: 'sessionBest',
+  HYPERSOFT: 'mist',
+};

@@ -1,0 +1,5 @@
+import './src/services/platformSetup';
+import { registerRootComponent } from 'expo';
+import App from './App';
+
+registerRootComponent(App);

@@ -1,0 +1,13 @@
+const { getDefaultConfig } = require('expo/metro-config');
+
+const config = getDefaultConfig(__dirname);
+
+// Paper would bring a second icon font, of 1.3 MB, that the app never draws from.
+config.resolver.resolveRequest = (context, name, platform) =>
+  context.resolveRequest(
+    context,
+    name === '@expo/vector-icons/MaterialCommunityIcons' ? '@expo/vector-icons/Ionicons' : name,
+    platform,
+  );
+
+module.exports = config;

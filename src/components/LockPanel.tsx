@@ -1,0 +1,3 @@
+export function LockPanel(_props: { reason: 'live' | 'archive' }): null {
+  return null;
+}

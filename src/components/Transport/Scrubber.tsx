@@ -1,0 +1,91 @@
+import Slider from '@react-native-community/slider';
+import { useRef, useState, type ReactElement } from 'react';
+import { useTranslation } from 'react-i18next';
+import { Platform, View } from 'react-native';
+import type { Landmarks } from '../../../timing/replay/landmarks';
+import { useSessionSource } from '../../hooks/useSessionFrame';
+import { player } from '../../services/player';
+import { useReplayStore } from '../../store/useReplayStore';
+import { palette } from '../../styles/tokens';
+import { transport } from '../../styles/transport.styles';
+import { formatDuration } from '../../utils/lapTime';
+import { Figure } from '../Figure';
+import { Words } from '../Words';
+import { ScrubberMarks } from './ScrubberMarks';
+
+/** Finer than a pixel on any screen, so that the slider need not be drawn again for less. */
+const STEPS = 2000;
+
+function Times({ endMs }: { endMs: number | null }): ReactElement {
+  const { t } = useTranslation(['session', 'failures']);
+  const positionMs = useReplayStore((store) => store.positionMs);
+  const buffering = useReplayStore((store) => store.buffering);
+  const failure = useReplayStore((store) => store.failure);
+  return (
+    <View style={transport.times}>
+      <Figure size="caption" testID="transport-time" style={transport.time}>
+        {formatDuration(positionMs)}
+      </Figure>
+      {buffering ? (
+        <Words role="status" size="caption" tone="sky" bold numberOfLines={1} testID="buffering" style={transport.time}>
+          {t(failure === 'noConnection' ? 'failures:noConnection.title' : 'transport.buffering')}
+        </Words>
+      ) : (
+        endMs !== null && (
+          <Figure size="caption" tone="ash" style={transport.time}>
+            {formatDuration(endMs)}
+          </Figure>
+        )
+      )}
+    </View>
+  );
+}
+
+/** With `landmarks` null, it tells nothing of how the session went: not even how long it ran. */
+export function Scrubber({ landmarks }: { landmarks: Landmarks | null }): ReactElement {
+  const { t } = useTranslation('session');
+  const { ceilingMs, header } = useSessionSource();
+  const endMs = useReplayStore(() => Math.max(1000, Math.floor(ceilingMs() / 1000) * 1000));
+  const step = useReplayStore(({ positionMs }) => Math.min(STEPS, Math.round((STEPS * positionMs) / endMs)));
+  /** The slider moves its own thumb during a drag, and would fight a value given to it. */
+  const [grabbedAt, setGrabbedAt] = useState<number | null>(null);
+  const wasPlaying = useRef(false);
+  const seekTo = (value: number) => player.seek(value >= STEPS ? Infinity : (value / STEPS) * endMs);
+
+  return (
+    <View style={transport.scrubber}>
+      <View style={transport.track}>
+        <View style={[transport.played, { width: `${(100 * step) / STEPS}%` }]} />
+      </View>
+      {landmarks && <ScrubberMarks landmarks={landmarks} endMs={endMs} sprint={header.type === 'sprint_qualifying'} />}
+      <Times endMs={landmarks && endMs} />
+      <Slider
+        testID="scrubber"
+        aria-label={t('transport.position')}
+        aria-valuemin={0}
+        aria-valuemax={STEPS}
+        aria-valuenow={step}
+        aria-valuetext={formatDuration((step / STEPS) * endMs)}
+        {...(Platform.OS === 'web' && { tabIndex: 0 })}
+        maximumValue={STEPS}
+        value={grabbedAt ?? step}
+        tapToSeek
+        minimumTrackTintColor="transparent"
+        maximumTrackTintColor="transparent"
+        thumbTintColor={palette.chalk}
+        onSlidingStart={() => {
+          wasPlaying.current = useReplayStore.getState().playing;
+          setGrabbedAt(step);
+          player.pause();
+        }}
+        onValueChange={seekTo}
+        onSlidingComplete={(value) => {
+          seekTo(value);
+          setGrabbedAt(null);
+          if (wasPlaying.current) player.play();
+        }}
+        style={transport.slider}
+      />
+    </View>
+  );
+}

@@ -1,0 +1,3 @@
+export function FlagBar(): null {
+  return null;
+}

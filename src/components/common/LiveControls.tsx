@@ -1,0 +1,3 @@
+export function LiveControls(): null {
+  return null;
+}

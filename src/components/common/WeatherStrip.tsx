@@ -1,0 +1,3 @@
+export function WeatherStrip(): null {
+  return null;
+}

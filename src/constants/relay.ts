@@ -1,0 +1,1 @@
+export const DEFAULT_RELAY_PORT = 8080;

@@ -1,0 +1,20 @@
+import { useState } from 'react';
+import type { SessionState } from '../../timing/model/session';
+import { useReplayStore } from '../store/useReplayStore';
+import type { SessionSource } from '../types/player';
+
+/**
+ * A part of the session at the playhead. The caller renders again only when that part changes, so the selector must
+ * not build a new object. For panes only, which are mounted while a session is open.
+ */
+export function useSessionFrame<Part>(select: (state: SessionState) => Part): Part {
+  // A closing session runs the selectors once more before its panes unmount.
+  const [first] = useState(() => useReplayStore.getState().state!);
+  return useReplayStore(({ state }) => select(state ?? first));
+}
+
+/** The open session. For panes only. */
+export function useSessionSource(): SessionSource {
+  const [first] = useState(() => useReplayStore.getState().source!);
+  return useReplayStore(({ source }) => source ?? first);
+}

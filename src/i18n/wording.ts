@@ -1,0 +1,64 @@
+import type { TFunction } from 'i18next';
+import type { Compound } from '../../timing/model/session';
+
+export interface Wording {
+  /** A BCP 47 tag, such as `fr-CA`. */
+  locale: string;
+  /** In the device's time zone, unless the options name one. */
+  date(when: string | number | Date, options: Intl.DateTimeFormatOptions): string;
+  number(value: number, options?: Intl.NumberFormatOptions): string;
+  /** `1st`, `1er`. */
+  ordinal(place: number): string;
+  /** Translates `+1 LAP` and `LAP 12`; times keep their timing-screen form. */
+  gap(text: string): string;
+  compound(compound: Compound): string;
+  /** These three take the feed's English name, and keep one that they do not know. */
+  sessionName(name: string): string;
+  meetingName(name: string): string;
+  country(name: string): string;
+}
+
+const slug = (name: string) =>
+  name
+    .normalize('NFD')
+    .replace(/[\u0300-\u036f]/g, '')
+    .toLowerCase()
+    .replace(/[^a-z0-9]+/g, '_');
+
+/** Building an `Intl` formatter costs far more than using one. */
+function remembered<Options, Format>(build: (options: Options) => Format): (options: Options) => Format {
+  const built = new Map<string, Format>();
+  return (options) => {
+    const key = JSON.stringify(options);
+    if (!built.has(key)) built.set(key, build(options));
+    return built.get(key)!;
+  };
+}
+
+export function createWording(t: TFunction<'names'>, locale: string): Wording {
+  const dates = remembered((options: Intl.DateTimeFormatOptions) => new Intl.DateTimeFormat(locale, options));
+  const numbers = remembered((options: Intl.NumberFormatOptions) => new Intl.NumberFormat(locale, options));
+  const named = (group: 'session' | 'meeting' | 'country', name: string): string => {
+    const known: Record<string, string> = t(group, { returnObjects: true });
+    return Object.hasOwn(known, slug(name)) ? known[slug(name)]! : name;
+  };
+
+  return {
+    locale,
+    date: (when, options) => dates(options).format(new Date(when)),
+    number: (value, options = {}) => numbers(options).format(value),
+    ordinal: (place) => t('place', { count: place, ordinal: true }),
+    gap(text) {
+      const behind = /^\+(\d+) LAPS?$/.exec(text);
+      if (behind) return t('lapsBehind', { count: Number(behind[1]) });
+      return text.startsWith('LAP ') ? t('leaderLap', { lap: text.slice('LAP '.length) }) : text;
+    },
+    compound: (compound) => t(`compound.${compound}`),
+    sessionName(name) {
+      const [, kind, number] = /^(Practice|Day) (\d+)$/.exec(name) ?? [];
+      return number ? t(kind === 'Day' ? 'day' : 'practice', { number }) : named('session', name);
+    },
+    meetingName: (name) => named('meeting', name),
+    country: (name) => named('country', name),
+  };
+}

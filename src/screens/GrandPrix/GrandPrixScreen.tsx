@@ -1,0 +1,5 @@
+import type { SeasonStackProps } from '../../types/routes';
+
+export function GrandPrixScreen(_props: SeasonStackProps<'GrandPrix'>): null {
+  return null;
+}

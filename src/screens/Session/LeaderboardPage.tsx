@@ -1,0 +1,3 @@
+export function LeaderboardPage(): null {
+  return null;
+}

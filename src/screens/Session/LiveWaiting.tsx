@@ -1,0 +1,3 @@
+export function LiveWaiting(): null {
+  return null;
+}

@@ -1,0 +1,3 @@
+export function RaceControlPage(): null {
+  return null;
+}

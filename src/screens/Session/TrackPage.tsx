@@ -1,0 +1,3 @@
+export function TrackPage(): null {
+  return null;
+}

@@ -1,0 +1,3 @@
+export function TelemetryScreen(): null {
+  return null;
+}

@@ -1,0 +1,35 @@
+import { create } from 'zustand';
+import type { SessionState } from '../../timing/model/session';
+import type { RelayFailureCode } from '../services/relayHttp';
+import type { SessionSource, Speed } from '../types/player';
+
+interface ReplayStore {
+  source: SessionSource | null;
+  /** The session at the playhead, about ten times a second. Null until the first chunk is in. */
+  state: SessionState | null;
+  playing: boolean;
+  speed: Speed;
+  /** The playhead is held until a chunk arrives. */
+  buffering: boolean;
+  /** Where the playhead is, or is going once it has buffered; in whole seconds, for the scrubber. */
+  positionMs: number;
+  /** Counts the playhead's jumps. */
+  seeks: number;
+  /** Counts the chunks that arrive, for panes that read the timeline behind the playhead. */
+  chunksLoaded: number;
+  /** Why the session cannot open or go on. */
+  failure: RelayFailureCode | null;
+}
+
+/** Read-only for panes: `player` writes it. */
+export const useReplayStore = create<ReplayStore>(() => ({
+  source: null,
+  state: null,
+  playing: false,
+  speed: 1,
+  buffering: false,
+  positionMs: 0,
+  seeks: 0,
+  chunksLoaded: 0,
+  failure: null,
+}));
