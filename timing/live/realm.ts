@@ -4,4 +4,4 @@ import type { SeasonId } from '../model/calendar';
 export const REALMS = ['real', 'demo'] as const;
 export type Realm = (typeof REALMS)[number];
 
-export const realmOf = (season: SeasonId): Realm => (season === 'demo' ? 'demo' : 'real');
+export const realmOf = (season: SeasonId | Realm): Realm => (season === 'demo' ? 'demo' : 'real');

@@ -1,0 +1,60 @@
+import { createHash } from 'node:crypto';
+import type { Access } from '../../timing/live/protocol';
+import { readToken } from '../../timing/live/token';
+import { tokenMayGo } from '../access/tokenRoute';
+import { GatedFeed } from './GatedFeed';
+import type { LiveLimits } from './limits';
+import type { Recording } from './Recording';
+import type { Viewer } from './Viewer';
+
+const digestOf = (token: string): string => createHash('sha256').update(token).digest('hex');
+
+/** One feed for each token, found by its digest so that an idle feed holds no token. */
+export class GatedFeeds {
+  private readonly feeds = new Map<string, GatedFeed>();
+  private recording: Recording | null = null;
+
+  constructor(
+    private readonly origin: string,
+    private readonly limits: LiveLimits,
+    private readonly onMalformed: () => void,
+  ) {}
+
+  /** The viewer's feed, or why there is none. */
+  join(viewer: Viewer, sent: string): GatedFeed | Access {
+    const { token } = readToken(sent, Date.now());
+    if (!token) return 'refused';
+    if (!tokenMayGo(sent, this.origin)) return 'misplaced';
+    const feed = this.find(sent) ?? this.open(digestOf(sent));
+    feed?.join(viewer, token);
+    return feed ?? 'tooManyAccounts';
+  }
+
+  find(sent: string): GatedFeed | undefined {
+    return readToken(sent, Date.now()).token && this.feeds.get(digestOf(sent));
+  }
+
+  follow(recording: Recording | null): void {
+    this.recording = recording;
+    for (const [digest, feed] of this.feeds) {
+      if (feed.viewers.size === 0) this.feeds.delete(digest);
+      else feed.follow(recording);
+    }
+  }
+
+  checkExpiry(): void {
+    for (const feed of this.feeds.values()) feed.checkExpiry();
+  }
+
+  private open(digest: string): GatedFeed | undefined {
+    if (this.feeds.size >= this.limits.tokens) {
+      const idle = [...this.feeds].find(([, feed]) => feed.viewers.size === 0);
+      if (!idle) return undefined;
+      this.feeds.delete(idle[0]);
+    }
+    const feed = new GatedFeed(this.origin, this.limits, this.onMalformed);
+    feed.follow(this.recording);
+    this.feeds.set(digest, feed);
+    return feed;
+  }
+}

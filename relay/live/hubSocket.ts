@@ -1,0 +1,100 @@
+import {
+  DefaultHttpClient,
+  HttpError,
+  HttpTransportType,
+  HubConnectionBuilder,
+  JsonHubProtocol,
+  NullLogger,
+  type HttpRequest,
+  type HttpResponse,
+  type HubConnection,
+  type HubMessage,
+  type IHttpConnectionOptions,
+  type ILogger,
+} from '@microsoft/signalr';
+import { WebSocket, type ClientOptions } from 'ws';
+import { USER_AGENT } from '../access/refusal';
+
+const END_OF_MESSAGE = '\x1e';
+const CONNECT_TIMEOUT_MS = 15_000;
+/** The snapshot at the end of a race is about 300 KB. */
+const MAX_FRAME_BYTES = 8 * 1024 * 1024;
+
+interface SocketEvents {
+  /** The HTTP status with which the hub turned the connection down. SignalR's errors do not carry it. */
+  onRefusal(status: number): void;
+  onMalformed(): void;
+}
+
+/** SignalR hangs up on the first message that it cannot parse; this skips that message alone. */
+class ForgivingProtocol extends JsonHubProtocol {
+  constructor(private readonly events: SocketEvents) {
+    super();
+  }
+
+  override parseMessages(frame: string, logger: ILogger): HubMessage[] {
+    return String(frame)
+      .split(END_OF_MESSAGE)
+      .filter(Boolean)
+      .flatMap((message) => {
+        try {
+          return super.parseMessages(message + END_OF_MESSAGE, logger);
+        } catch {
+          this.events.onMalformed();
+          return [];
+        }
+      });
+  }
+}
+
+/** Keeps the load balancer's cookies, as its base class does, and follows no referral to another host. */
+class NegotiationClient extends DefaultHttpClient {
+  constructor(
+    private readonly origin: string,
+    private readonly events: SocketEvents,
+  ) {
+    super(NullLogger.instance);
+  }
+
+  override async send(request: HttpRequest): Promise<HttpResponse> {
+    if (new URL(request.url ?? '').origin !== new URL(this.origin).origin) {
+      throw new Error('The hub sent the relay to another host.');
+    }
+    try {
+      return await super.send(request);
+    } catch (error) {
+      if (error instanceof HttpError) this.events.onRefusal(error.statusCode);
+      throw error;
+    }
+  }
+}
+
+/** SignalR's own socket waits for ever on an upgrade, and takes frames of any size. */
+const boundedSocket = (events: SocketEvents) =>
+  class extends WebSocket {
+    constructor(url: string, protocols: undefined, options: ClientOptions) {
+      super(url, protocols, { ...options, handshakeTimeout: CONNECT_TIMEOUT_MS, maxPayload: MAX_FRAME_BYTES });
+      this.on('error', () => {});
+      this.on('unexpected-response', (_request, response) => {
+        events.onRefusal(response.statusCode ?? 0);
+        this.terminate();
+      });
+    }
+  };
+
+/** One connection to the hub, not yet started. The token travels as a header, on negotiation and on the upgrade. */
+export function hubSocket(origin: string, token: string | null, events: SocketEvents): HubConnection {
+  const options: IHttpConnectionOptions & { WebSocket: unknown } = {
+    transport: HttpTransportType.WebSockets,
+    httpClient: new NegotiationClient(origin, events),
+    WebSocket: boundedSocket(events),
+    headers: { 'User-Agent': USER_AGENT },
+    accessTokenFactory: token === null ? undefined : () => token,
+    timeout: CONNECT_TIMEOUT_MS,
+  };
+  return new HubConnectionBuilder()
+    .withUrl(`${origin}/signalrcore`, options)
+    .withHubProtocol(new ForgivingProtocol(events))
+    .configureLogging(NullLogger.instance)
+    .build();
+}
