@@ -7,6 +7,7 @@ import { OfflineBanner } from '../components/common/OfflineBanner';
 import { TabDock } from '../components/common/TabDock';
 import { TopBar } from '../components/common/TopBar';
 import { WeatherStrip } from '../components/common/WeatherStrip';
+import { LiveTray } from '../components/Live/LiveTray';
 import { Pane } from '../components/Pane';
 import { TransportBar } from '../components/Transport/TransportBar';
 import { usePaneLayout } from '../hooks/usePaneLayout';
@@ -81,6 +82,7 @@ export function Workspace({ tab, onSelectTab, screens }: Props): ReactElement {
     <>
       {open && sessionShown && (
         <Pane>
+          {target?.mode === 'live' && <LiveTray />}
           <TransportBar flat={paged && tabsOnTop} />
         </Pane>
       )}

@@ -69,7 +69,7 @@ export function reportRefusal(token: string): void {
 }
 
 /** The token to send to the relay at `origin` for this season, if there is one and it may go there. */
-export async function tokenFor(season: SeasonId, origin: string): Promise<string | null> {
+export async function tokenFor(season: SeasonId | Realm, origin: string): Promise<string | null> {
   const realm = realmOf(season);
   await restoreSubscription();
   watchExpiry();

@@ -2,6 +2,7 @@ import AsyncStorage from '@react-native-async-storage/async-storage';
 import { z } from 'zod';
 import { create } from 'zustand';
 import { createJSONStorage, persist } from 'zustand/middleware';
+import { LONGEST_DELAY_S } from '../../timing/live/LiveEdge';
 
 const bookmarkSchema = z.object({
   year: z.union([z.number(), z.literal('demo')]),
@@ -17,6 +18,7 @@ const preferencesSchema = z.object({
   selectedDriver: z.string().nullable().catch(null),
   trackMode: z.enum(['2D', '3D']).catch('2D'),
   traceWindow: z.literal([60, 120]).catch(60),
+  tvDelayS: z.int().min(0).max(LONGEST_DELAY_S).catch(0),
   hideResults: z.boolean().catch(false),
   /** Null follows the device. */
   language: z.string().nullable().catch(null),

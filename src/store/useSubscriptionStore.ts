@@ -21,5 +21,6 @@ export const useSubscriptionStore = create<SubscriptionState>(() => ({
   unprovenRelay: null,
 }));
 
-export const openSignIn = (season: SeasonId): void => useSubscriptionStore.setState({ signingIn: realmOf(season) });
+export const openSignIn = (season: SeasonId | Realm): void =>
+  useSubscriptionStore.setState({ signingIn: realmOf(season) });
 export const closeSignIn = (): void => useSubscriptionStore.setState({ signingIn: null });

@@ -6,6 +6,7 @@ import { useLandmarks } from '../../hooks/useLandmarks';
 import { useSessionSource } from '../../hooks/useSessionFrame';
 import { useTransportKeys } from '../../hooks/useTransportKeys';
 import { player } from '../../services/player';
+import { useLiveStore } from '../../store/useLiveStore';
 import { usePreferencesStore } from '../../store/usePreferencesStore';
 import { useReplayStore } from '../../store/useReplayStore';
 import { frame } from '../../styles/frame.styles';
@@ -58,6 +59,8 @@ export function TransportBar({ flat }: { flat: boolean }): ReactElement {
   const { t } = useTranslation('session');
   const { live } = useSessionSource();
   const speed = useReplayStore((store) => store.speed);
+  // At the live edge there is nothing to speed through.
+  const atLiveEdge = useLiveStore(({ following }) => live && following);
   const landmarks = useLandmarks();
   const [revealed, setRevealed] = useState(false);
   const covered = usePreferencesStore(({ hideResults }) => hideResults) && !revealed;
@@ -73,16 +76,18 @@ export function TransportBar({ flat }: { flat: boolean }): ReactElement {
       </View>
       <View style={[transport.options, flat && frame.fill]}>
         {live && <LiveControls />}
-        <Segmented
-          label={t('transport.speed')}
-          options={SPEEDS.map((value) => ({
-            value,
-            label: t('transport.times', { speed: value }),
-            testID: `speed-${value}`,
-          }))}
-          value={speed}
-          onChange={player.setSpeed}
-        />
+        {!atLiveEdge && (
+          <Segmented
+            label={t('transport.speed')}
+            options={SPEEDS.map((value) => ({
+              value,
+              label: t('transport.times', { speed: value }),
+              testID: `speed-${value}`,
+            }))}
+            value={speed}
+            onChange={player.setSpeed}
+          />
+        )}
         <JumpChips landmarks={landmarks} onReveal={covered ? () => setRevealed(true) : null} />
       </View>
     </View>

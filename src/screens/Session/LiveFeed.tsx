@@ -1,6 +1,31 @@
-import type { SeasonId } from '../../../timing/model/calendar';
+import NetInfo from '@react-native-community/netinfo';
+import { useEffect } from 'react';
+import { AppState } from 'react-native';
+import { LiveSession } from '../../services/LiveSession';
+import { useRelayUrl } from '../../services/relayAddress';
+import { useConnectionStore } from '../../store/useConnectionStore';
 
 /** Mounted for as long as a live link is open. `season` is `demo` on the demo's link. */
-export function LiveFeed(_props: { season: Extract<SeasonId, 'demo'> | undefined }): null {
+export function LiveFeed({ season }: { season: 'demo' | undefined }): null {
+  const origin = useRelayUrl();
+
+  useEffect(() => {
+    if (!origin) return;
+    const session = new LiveSession(season ?? 'real', origin);
+    let connected: boolean | null = null;
+    const foreground = AppState.addEventListener('change', (state) => state === 'active' && session.wake());
+    const stopRetries = useConnectionStore.subscribe((now, before) => now.retries !== before.retries && session.wake());
+    const stopNetwork = NetInfo.addEventListener(({ isConnected }) => {
+      if (isConnected && connected === false) session.wake();
+      connected = isConnected;
+    });
+    return () => {
+      foreground.remove();
+      stopRetries();
+      stopNetwork();
+      session.close();
+    };
+  }, [season, origin]);
+
   return null;
 }
