@@ -21,3 +21,9 @@ export interface SessionSource {
   /** True for a chunk that must stay in memory, since it could not be fetched again. */
   keepsChunk?(index: number): boolean;
 }
+
+export interface PlayableClip {
+  uri: string;
+  /** Frees the copy behind `uri`. */
+  release: () => void;
+}
