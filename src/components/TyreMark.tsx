@@ -5,24 +5,35 @@ import type { Compound } from '../../timing/model/session';
 import { compoundTone, palette } from '../styles/tokens';
 import { Figure } from './Figure';
 
+interface Props {
+  compound: Compound;
+  /** The ring's diameter. */
+  size?: number;
+  testID?: string;
+}
+
 /** A ring in the compound's colour, around its letter. */
-export function TyreMark({ compound, testID }: { compound: Compound; testID?: string }): ReactElement {
+export function TyreMark({ compound, size = 22, testID }: Props): ReactElement {
   const { t } = useTranslation('names');
   const tone = compoundTone[compound];
+  const letters = t(`compoundLetter.${compound}`);
   return (
     <View
       role="img"
       aria-label={t(`compound.${compound}`)}
       testID={testID}
-      style={[styles.ring, { borderColor: palette[tone] }]}
+      style={[
+        styles.ring,
+        { width: size, height: size, borderRadius: size / 2, borderWidth: size / 11, borderColor: palette[tone] },
+      ]}
     >
-      <Figure size="caption" bold tone={tone} allowFontScaling={false}>
-        {t(`compoundLetter.${compound}`)}
+      <Figure bold tone={tone} allowFontScaling={false} style={{ fontSize: size * (letters.length > 1 ? 0.48 : 0.58) }}>
+        {letters}
       </Figure>
     </View>
   );
 }
 
 const styles = StyleSheet.create({
-  ring: { width: 22, height: 22, borderRadius: 11, borderWidth: 2, alignItems: 'center', justifyContent: 'center' },
+  ring: { alignItems: 'center', justifyContent: 'center' },
 });

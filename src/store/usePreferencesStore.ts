@@ -19,6 +19,7 @@ const preferencesSchema = z.object({
   trackMode: z.enum(['2D', '3D']).catch('2D'),
   traceWindow: z.literal([60, 120]).catch(60),
   tvDelayS: z.int().min(0).max(LONGEST_DELAY_S).catch(0),
+  compactRows: z.boolean().catch(false),
   hideResults: z.boolean().catch(false),
   /** Null follows the device. */
   language: z.string().nullable().catch(null),

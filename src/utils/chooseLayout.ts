@@ -19,7 +19,6 @@ const DESKTOP_WITH_MOUSE = 960;
 /** Wider than any tablet. */
 const DESKTOP_WITH_TOUCH = 1400;
 const THIRD_COLUMN = 1800;
-const LEADERBOARD_WIDTH = 660;
 
 export function chooseLayout({ width, height, fold, mouse }: Screen): Layout {
   if (fold) {
@@ -34,7 +33,7 @@ export function chooseLayout({ width, height, fold, mouse }: Screen): Layout {
   if (width < (mouse ? DESKTOP_WITH_MOUSE : DESKTOP_WITH_TOUCH)) return { kind: 'pages' };
   return {
     kind: 'desktop',
-    leaderboardWidth: Math.min(LEADERBOARD_WIDTH, Math.round(width * 0.52)),
+    leaderboardWidth: Math.round(width * (width >= THIRD_COLUMN ? 0.45 : 0.52)),
     thirdColumn: width >= THIRD_COLUMN,
   };
 }

@@ -15,3 +15,6 @@ export function formatDuration(ms: number): string {
   const head = minutes < 60 ? String(minutes) : `${Math.floor(minutes / 60)}:${pad(minutes % 60, 2)}`;
   return `${head}:${pad(seconds % 60, 2)}`;
 }
+
+/** In seconds and six characters, however slow the sector was. Empty for null. */
+export const formatSectorTime = (ms: number | null): string => (ms === null ? '' : (ms / 1000).toFixed(3).slice(0, 6));

@@ -1,3 +1,138 @@
-export function FlagBar(): null {
-  return null;
+import { useEffect, useMemo, type ReactElement } from 'react';
+import { useTranslation } from 'react-i18next';
+import { AccessibilityInfo, Platform, StyleSheet, View } from 'react-native';
+import { trackConditionOf, type TrackCondition } from '../../../timing/leaderboard/activity';
+import { timeToBeat } from '../../../timing/leaderboard/timedLaps';
+import { isRacing } from '../../../timing/model/calendar';
+import { safetyCarComingIn } from '../../../timing/raceControl/trackFlags';
+import { useSessionFrame, useSessionSource } from '../../hooks/useSessionFrame';
+import { partName } from '../../screens/Session/Leaderboard/rowSentence';
+import { palette, radii, space, type Tone } from '../../styles/tokens';
+import { formatDuration, formatLapTime } from '../../utils/lapTime';
+import { Figure } from '../Figure';
+import { Glyph, type GlyphName } from '../Glyph';
+import { Words } from '../Words';
+
+/** What needs a fan's attention is filled; the rest is only lettered in its colour. */
+const LOOKS: Record<TrackCondition, { tone: Tone; icon: GlyphName; filled?: true }> = {
+  waiting: { tone: 'mist', icon: 'hourglass-outline' },
+  green: { tone: 'personalBest', icon: 'flag' },
+  yellow: { tone: 'caution', icon: 'warning', filled: true },
+  safetyCar: { tone: 'safetyCar', icon: 'car-sport', filled: true },
+  safetyCarEnding: { tone: 'safetyCar', icon: 'car-sport' },
+  virtualSafetyCar: { tone: 'safetyCar', icon: 'speedometer', filled: true },
+  virtualSafetyCarEnding: { tone: 'safetyCar', icon: 'speedometer' },
+  red: { tone: 'stop', icon: 'flag', filled: true },
+  chequered: { tone: 'chalk', icon: 'flag', filled: true },
+  ended: { tone: 'mist', icon: 'stop' },
+};
+
+function TrackFlag(): ReactElement {
+  const { t } = useTranslation('leaderboard');
+  const racing = isRacing(useSessionSource().header.type);
+  const messages = useSessionFrame((state) => state.messages);
+  const comingIn = useMemo(() => safetyCarComingIn(messages), [messages]);
+  const condition = useSessionFrame((state) => trackConditionOf(state, racing, comingIn));
+  const { tone, icon, filled } = LOOKS[condition];
+  const label = t(`flag.${condition}`);
+  // iOS has no live regions.
+  useEffect(() => void (Platform.OS === 'ios' && AccessibilityInfo.announceForAccessibility(label)), [label]);
+  return (
+    <View style={[styles.flag, { borderColor: palette[tone] }, filled && { backgroundColor: palette[tone] }]}>
+      <Glyph name={icon} size={16} tone={filled ? 'night' : tone} />
+      <Words
+        testID="status-flag"
+        aria-live="polite"
+        bold
+        tone={filled ? 'night' : tone}
+        numberOfLines={1}
+        style={styles.flagLabel}
+      >
+        {label}
+      </Words>
+    </View>
+  );
 }
+
+function Progress(): ReactElement | null {
+  const { t } = useTranslation('leaderboard');
+  const { type } = useSessionSource().header;
+  const written = useSessionFrame(({ clock: { lap, totalLaps }, qualifying }) =>
+    qualifying
+      ? partName({ t, type }, qualifying.part)
+      : lap && (totalLaps ? t('lapOf', { lap, totalLaps }) : t('lap', { lap })),
+  );
+  return written ? (
+    <Figure testID="status-lap" size="body" bold>
+      {written}
+    </Figure>
+  ) : null;
+}
+
+function TimeToBeat(): ReactElement | null {
+  const { t } = useTranslation('leaderboard');
+  const timeMs = useSessionFrame((state) =>
+    state.qualifying && state.phase !== 'Inactive' ? timeToBeat(state) : null,
+  );
+  return timeMs === null ? null : (
+    <View accessible style={styles.toBeat}>
+      <Words size="caption" tone="ash" style={styles.tight}>
+        {t('timeToBeat')}
+      </Words>
+      <Figure testID="time-to-beat" bold style={styles.tight}>
+        {formatLapTime(timeMs)}
+      </Figure>
+    </View>
+  );
+}
+
+function TimeLeft(): ReactElement {
+  const { t } = useTranslation('leaderboard');
+  const remaining = useSessionFrame(({ clock }) => clock.remaining);
+  const time = remaining === null ? '–:––' : formatDuration(remaining);
+  return (
+    <View role="timer" aria-label={remaining === null ? t('noClock') : t('remaining', { time })}>
+      <Figure testID="status-remaining" size="body" tone="mist">
+        {time}
+      </Figure>
+    </View>
+  );
+}
+
+export function FlagBar(): ReactElement {
+  return (
+    <View style={styles.bar}>
+      <TrackFlag />
+      <View style={styles.spacer} />
+      <TimeToBeat />
+      <Progress />
+      <TimeLeft />
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({
+  bar: {
+    minHeight: 36,
+    flexGrow: 1,
+    flexDirection: 'row',
+    alignItems: 'center',
+    columnGap: space.sm + 2,
+    paddingHorizontal: space.sm,
+    backgroundColor: palette.panel,
+  },
+  flag: {
+    flexShrink: 1,
+    flexDirection: 'row',
+    alignItems: 'center',
+    gap: space.xs,
+    paddingHorizontal: 6,
+    paddingVertical: 3,
+    borderWidth: 1,
+    borderRadius: radii.button,
+  },
+  flagLabel: { flexShrink: 1 },
+  spacer: { flexGrow: 1, marginHorizontal: -space.xs },
+  toBeat: { alignItems: 'flex-end' },
+  tight: { lineHeight: 15 },
+});
