@@ -4,6 +4,7 @@ import type failures from './failures/en.json';
 import type grandPrix from './grandPrix/en.json';
 import type leaderboard from './leaderboard/en.json';
 import type live from './live/en.json';
+import type messages from './messages/en.json';
 import type names from './names/en.json';
 import type raceControl from './raceControl/en.json';
 import type season from './season/en.json';
@@ -23,6 +24,7 @@ declare module 'i18next' {
       grandPrix: typeof grandPrix;
       leaderboard: typeof leaderboard;
       live: typeof live;
+      messages: typeof messages;
       names: typeof names;
       raceControl: typeof raceControl;
       season: typeof season;

@@ -30,6 +30,10 @@ const DIVIDERS = '-:,.';
 
 const tidy = (text: string): string => text.toUpperCase().replace(/[–—]/g, '-').replace(/\s+/g, ' ').trim();
 
+/** Only a ruling can be about an incident; beside anything else the word would be lost. */
+const namesStrayIncident = ({ form, details }: Statement): boolean =>
+  !(form in RULINGS) && details.some((detail) => detail.form === 'incident');
+
 /** Reads a message as a row of statements, each with the details that stand between the same dividers. */
 export function parseMessage(original: string): ParsedMessage {
   if (original.length > MAX_MESSAGE_LENGTH) return { prefixes: [], statements: [], unread: [original] };
@@ -73,6 +77,7 @@ export function parseMessage(original: string): ParsedMessage {
   const last = parsed.statements.at(-1);
   if (last) last.details.push(...leading.map(({ phrase }) => phrase));
   else parsed.unread.push(...leading.map(({ words }) => words));
+  if (parsed.statements.some(namesStrayIncident)) parsed.unread.push('INCIDENT');
   return parsed;
 }
 

@@ -1,3 +1,74 @@
-export function TelemetryScreen(): null {
-  return null;
+import { useState, type ReactElement } from 'react';
+import { useTranslation } from 'react-i18next';
+import { ScrollView, View } from 'react-native';
+import { DriverPicker } from '../../components/DriverPicker';
+import { NoticePanel } from '../../components/NoticePanel';
+import { Segmented } from '../../components/Segmented';
+import { TopicGate } from '../../components/TopicGate';
+import { useEntrants } from '../../hooks/useEntrants';
+import { usePaneLayout } from '../../hooks/usePaneLayout';
+import { useSessionFrame } from '../../hooks/useSessionFrame';
+import { useHasDrs } from '../../hooks/useTelemetry';
+import { useWidth } from '../../hooks/useWidth';
+import { setPreferences, usePreferencesStore } from '../../store/usePreferencesStore';
+import { telemetry as styles } from '../../styles/telemetry.styles';
+import { DriverReadout } from './DriverReadout';
+import { DriverTiles } from './DriverTiles';
+import { TraceChart } from './TraceChart';
+
+const WINDOWS_S = [60, 120] as const;
+const TILES_FROM = 600;
+const TILES_BESIDE_FROM = 720;
+
+function Dashboard(): ReactElement {
+  const { t } = useTranslation('telemetry');
+  const [width, onLayout] = useWidth();
+  const paged = usePaneLayout().kind === 'pages';
+  const entrants = useEntrants();
+  const hasDrs = useHasDrs();
+  const windowS = usePreferencesStore((preferences) => preferences.traceWindow);
+  const selected = usePreferencesStore((preferences) => preferences.selectedDriver);
+  // With nobody chosen it stays on whoever led when it opened, and does not jump at each change of leader.
+  const [firstLeader] = useState(useSessionFrame(({ lines }) => lines[0]?.driverNumber));
+  const entrant = (car: string | null | undefined) => entrants.find(({ number }) => number === car);
+  const driver = entrant(selected) ?? entrant(firstLeader) ?? entrants[0];
+  if (!driver) return <NoticePanel icon="speedometer-outline" title={t('noCars.title')} message={t('noCars.advice')} />;
+
+  const beside = width >= TILES_BESIDE_FROM;
+  return (
+    <ScrollView testID="telemetry" tabIndex={0}>
+      <View onLayout={onLayout} style={[styles.page, beside && styles.beside]}>
+        <View style={[styles.stack, beside && styles.main]}>
+          <View style={styles.controls}>
+            <DriverPicker value={driver.number} testID="telemetry-driver" />
+            <Segmented
+              label={t('window.label')}
+              options={WINDOWS_S.map((seconds) => ({
+                value: seconds,
+                label: t('window.seconds', { seconds }),
+                testID: `trace-window-${seconds}`,
+              }))}
+              value={windowS}
+              onChange={(traceWindow) => setPreferences({ traceWindow })}
+            />
+          </View>
+          <DriverReadout driver={driver} hasDrs={hasDrs} />
+          <TraceChart driver={driver} windowS={windowS} hasDrs={hasDrs} />
+        </View>
+        {(!paged || width >= TILES_FROM) && (
+          <View style={beside && styles.side}>
+            <DriverTiles drivers={entrants} shown={driver.number} />
+          </View>
+        )}
+      </View>
+    </ScrollView>
+  );
+}
+
+export function TelemetryScreen(): ReactElement {
+  return (
+    <TopicGate topic="carData">
+      <Dashboard />
+    </TopicGate>
+  );
 }

@@ -1,0 +1,81 @@
+import { useState, type ReactElement } from 'react';
+import { useTranslation } from 'react-i18next';
+import { View } from 'react-native';
+import { ActionButton } from '../../components/ActionButton';
+import { Figure } from '../../components/Figure';
+import { Words } from '../../components/Words';
+import { usePreferencesStore } from '../../store/usePreferencesStore';
+import { strategy as styles } from '../../styles/strategy.styles';
+import { DriverTag } from './DriverTag';
+
+/** A figure, a session best, or a car. Null where there is no value. */
+type Cell = string | null | { best: string } | { car: string };
+
+interface Column {
+  title: string;
+  /** Its share of the width, in about as many characters. */
+  share: number;
+  /** Figures line up on the right; ranks and cars on the left. */
+  left?: boolean;
+}
+
+interface Props {
+  columns: Column[];
+  rows: { key: string; cells: Cell[] }[];
+}
+
+/** A full grid; longer lists unfold on demand. */
+const FIRST_ROWS = 22;
+
+function CellContent({ cell }: { cell: Cell }): ReactElement {
+  if (cell === null || typeof cell === 'string') return <Figure tone={cell ? 'mist' : 'ash'}>{cell ?? '–'}</Figure>;
+  return 'car' in cell ? <DriverTag car={cell.car} /> : <SessionBest time={cell.best} />;
+}
+
+function SessionBest({ time }: { time: string }): ReactElement {
+  const { t } = useTranslation('strategy');
+  return (
+    <View testID="session-best" role="img" aria-label={t('sessionBest', { time })} style={styles.best}>
+      <Figure bold tone="night">
+        {time}
+      </Figure>
+    </View>
+  );
+}
+
+export function FigureTable({ columns, rows }: Props): ReactElement {
+  const { t } = useTranslation('strategy');
+  const selected = usePreferencesStore((preferences) => preferences.selectedDriver);
+  const [unfolded, setUnfolded] = useState(false);
+  const shown = unfolded ? rows : rows.slice(0, FIRST_ROWS);
+  const cellStyles = columns.map(({ share, left }) => [left ? styles.leftCell : styles.rightCell, { flex: share }]);
+  const isSelected = (cell: Cell) => typeof cell === 'object' && cell && 'car' in cell && cell.car === selected;
+
+  return (
+    <>
+      <View role="table">
+        <View role="row" style={styles.tableRow}>
+          {columns.map(({ title }, index) => (
+            <View key={title} role="columnheader" style={cellStyles[index]}>
+              <Words size="caption" tone="ash">
+                {title}
+              </Words>
+            </View>
+          ))}
+        </View>
+        {shown.map(({ key, cells }) => (
+          <View key={key} role="row" style={[styles.tableRow, styles.ruled, cells.some(isSelected) && styles.selected]}>
+            {cells.map((cell, index) => (
+              <View key={index} role="cell" style={cellStyles[index]}>
+                <CellContent cell={cell} />
+              </View>
+            ))}
+          </View>
+        ))}
+      </View>
+      {shown.length < rows.length && (
+        <ActionButton label={t('showAll', { total: rows.length })} outlined onPress={() => setUnfolded(true)} />
+      )}
+    </>
+  );
+}
