@@ -61,6 +61,11 @@ export default defineConfig(
     rules: forbidImports('/src/', 'Server code does not import the app.'),
   },
   {
+    // Expo inlines the environment into the app, but not into what runs on Node.
+    files: ['cli/**', 'scripts/**'],
+    rules: { 'expo/no-env-var-destructuring': 'off' },
+  },
+  {
     files: ['src/**/*.tsx', 'App.tsx'],
     ignores: tests,
     plugins: { i18next },

@@ -10,6 +10,8 @@ export const LIMITS = {
   batchBytes: 4 * MB,
   /** How many times its own size a session may inflate to; real ones stay under 15. */
   inflationRatio: 100,
+  /** Prepared sessions and radio clips in the data directory. */
+  cacheBytes: 2000 * MB,
   bodyBytes: 16_384,
   connections: 2000,
   /** From one address, in each `rateWindowMs`. */
@@ -23,6 +25,9 @@ export const LIMITS = {
   upstreamAttempts: 3,
   preparingAtOnce: 2,
   waitingToPrepare: 64,
+  /** How often a session with a missing topic is checked against the archive, and how long a viewer waits for that. */
+  recheckMs: 60_000,
+  recheckPatienceMs: 2000,
   workerHeapMb: 1024,
   prepareMs: 300_000,
 };

@@ -1,8 +1,8 @@
 import { fileURLToPath } from 'node:url';
 import { Worker, type WorkerOptions } from 'node:worker_threads';
-import manifest from '../../package.json';
+import { version } from '../../package.json';
 
-export const VERSION: string = manifest.version;
+export const VERSION: string = version;
 
 /** Changes with the server's code. The build fills it in. */
 export const BUILD_ID: string = process.env.LIVE_F1_BUILD_ID ?? VERSION;

@@ -1,0 +1,58 @@
+import { access, constants, mkdir, readdir } from 'node:fs/promises';
+import { ownAddresses } from '../relay/http/callers';
+import { codeOf } from '../relay/runtime/log';
+import { startRelay, type Relay, type RelayOptions } from '../relay/server';
+import { isLoopback } from '../timing/live/loopback';
+import { LOG } from './console';
+import { SERVE_USAGE, serveOptions } from './serveOptions';
+
+async function checkDataDir(folder: string): Promise<void> {
+  try {
+    await mkdir(folder, { recursive: true });
+    await access(folder, constants.W_OK);
+  } catch (error) {
+    throw new Error(`Cannot write to "${folder}" (${codeOf(error)}). Choose another folder with --data-dir.`);
+  }
+}
+
+function explainListening(error: unknown, { host, port }: RelayOptions): unknown {
+  const { code, syscall } = error as NodeJS.ErrnoException;
+  if (syscall !== 'listen' && syscall !== 'getaddrinfo') return error;
+  if (code === 'EADDRINUSE') return new Error(`Port ${port} is in use. Choose another with --port.`);
+  if (code === 'EACCES') return new Error(`Port ${port} needs privileges. Choose one above 1023 with --port.`);
+  return new Error(`"${host}" is not an address of this machine. To let phones in, use --host 0.0.0.0.`);
+}
+
+function phoneAddresses(origin: string, host: string | undefined): string[] {
+  const { hostname, port } = new URL(origin);
+  if (!isLoopback(hostname)) return [origin];
+  if (host !== '0.0.0.0' && host !== '::') return [];
+  return ownAddresses().flatMap((own) =>
+    own.internal || own.family !== 'IPv4' ? [] : `http://${own.address}:${port}`,
+  );
+}
+
+async function announce({ origin }: Relay, { host, archive, upstream, demo }: RelayOptions): Promise<void> {
+  LOG.info(`Live F1 Timing is at ${origin}`);
+  LOG.info(`Sessions come from ${archive ?? upstream ?? (demo ? 'the demo season' : "the sport's own services")}.`);
+  if (archive && !(await readdir(archive)).some((name) => /^\d{4}$/.test(name))) {
+    LOG.warn('That folder has no year in it. The layout is YEAR/MEETING/SESSION/*.jsonStream.');
+  }
+  const forPhones = phoneAddresses(origin, host);
+  if (forPhones.length > 0) LOG.info(`On a phone, open ${forPhones.join(' or ')}, or enter it in the app's Settings.`);
+  else LOG.info(host === '0.0.0.0' ? 'This machine is on no network.' : 'To let phones in, add --host 0.0.0.0.');
+}
+
+export async function serve(args: string[]): Promise<Relay | null> {
+  const options = serveOptions(args, process.env.F1_TOKEN);
+  if (!options) {
+    console.log(SERVE_USAGE);
+    return null;
+  }
+  await checkDataDir(options.dataDir);
+  const relay = await startRelay({ ...options, log: LOG }).catch((error: unknown) => {
+    throw explainListening(error, options);
+  });
+  await announce(relay, options);
+  return relay;
+}
