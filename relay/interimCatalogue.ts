@@ -1,5 +1,5 @@
 import { DEMO_YEAR } from '../stand-in/demo/identity';
-import { headerOf } from '../timing/feed/decodeSession';
+import { readSessionInfo } from '../timing/feed/sessionInfo';
 import { Failure } from '../timing/model/failure';
 import { readJson } from './archive/readJson';
 import type { Catalogue, Sources } from './ports';
@@ -16,8 +16,10 @@ export function interimCatalogue(sources: Sources): Catalogue {
       return index?.Meetings.flatMap((meeting) => meeting.Sessions.flatMap((session) => session.Path ?? [])) ?? [];
     };
     const paths = (await archive.sessionPaths?.(year)) ?? (await listed());
-    const files = await Promise.all(paths.map((path) => archive.read(`${path}SessionInfo.jsonStream`, token)));
-    return files.flatMap((file, at) => (file ? { ...headerOf(file.toString()), archivePath: paths[at]! } : []));
+    const files = await Promise.all(paths.map((path) => archive.read(`${path}SessionInfo.json`, token)));
+    return files.flatMap((file, at) =>
+      file ? { ...readSessionInfo(JSON.parse(new TextDecoder().decode(file))), archivePath: paths[at]! } : [],
+    );
   };
   return {
     archivedSessions,

@@ -2,11 +2,13 @@ import { setMaxListeners } from 'node:events';
 import type { AddressInfo } from 'node:net';
 import { join } from 'node:path';
 import type { FastifyInstance } from 'fastify';
+import { CIRCUIT_STORE_VERSION } from './circuit/CircuitAtlas';
+import { circuitRoutes } from './circuit/circuitRoutes';
 import { createApp } from './http/createApp';
 import { serveWebApp } from './http/webApp';
 import { interimCatalogue } from './interimCatalogue';
 import { LIMITS, type Limits } from './limits';
-import type { OnAir } from './ports';
+import { createLiveRelay } from './live/liveRelay';
 import { Preparer } from './replay/Preparer';
 import { RadioClips } from './replay/RadioClips';
 import { ReplayLibrary } from './replay/ReplayLibrary';
@@ -15,6 +17,7 @@ import { SILENT, type Log } from './runtime/log';
 import { VERSION, WEB_APP_DIR } from './runtime/packageFiles';
 import { openSources, type SourceOptions, type Surroundings } from './sources';
 import { DiskCache } from './store/DiskCache';
+import { JsonStore } from './store/JsonStore';
 
 export interface RelayOptions extends SourceOptions {
   dataDir: string;
@@ -43,14 +46,17 @@ async function addRoutes(app: FastifyInstance, options: RelayOptions, surroundin
   const disk = new DiskCache(join(dataDir, 'sessions'), limits.cacheBytes, log);
   await disk.tidy();
 
-  const onAir: OnAir = { current: () => null };
+  const { onAir, routes: liveRoutes } = createLiveRelay({ sources, dataDir, log });
   const catalogue = interimCatalogue(sources);
   const preparer = new Preparer(limits, log, stop);
   const replays = new ReplayLibrary({ sources, catalogue, preparer, disk, limits, log });
   const radio = new RadioClips({ sources, catalogue, onAir, replays, disk });
+  const circuits = new JsonStore(dataDir, 'circuits', CIRCUIT_STORE_VERSION, log);
 
   app.get('/healthz', async () => ({ status: 'ok', version: VERSION, demo: options.demo ?? false }));
   app.register(replayRoutes, { replays, radio });
+  app.register(circuitRoutes, { sources, catalogue, replays, store: circuits });
+  app.register(liveRoutes);
   await serveWebApp(app, options.webDir ?? WEB_APP_DIR);
 }
 
