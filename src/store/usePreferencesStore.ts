@@ -17,6 +17,7 @@ export type Bookmark = z.infer<typeof bookmarkSchema>;
 const preferencesSchema = z.object({
   selectedDriver: z.string().nullable().catch(null),
   trackMode: z.enum(['2D', '3D']).catch('2D'),
+  lapHeights: z.boolean().catch(true),
   traceWindow: z.literal([60, 120]).catch(60),
   tvDelayS: z.int().min(0).max(LONGEST_DELAY_S).catch(0),
   compactRows: z.boolean().catch(false),

@@ -1,0 +1,74 @@
+import type { ReactElement } from 'react';
+import { useTranslation } from 'react-i18next';
+import { StyleSheet, View } from 'react-native';
+import { useSessionFrame, useSessionSource } from '../../hooks/useSessionFrame';
+import { usePaneVisible } from '../../hooks/usePaneVisible';
+import { useWording } from '../../hooks/useWording';
+import { palette, radii, space } from '../../styles/tokens';
+import { Figure } from '../Figure';
+import { RankPlate } from '../RankPlate';
+import { TeamStripe } from '../TeamStripe';
+import { TyreMark } from '../TyreMark';
+import { Words } from '../Words';
+
+function Reading({ caption, value, testID }: { caption: string; value: string; testID: string }): ReactElement {
+  return (
+    <View accessible style={styles.reading}>
+      <Words size="caption" tone="ash" numberOfLines={1} maxFontSizeMultiplier={1.1}>
+        {caption}
+      </Words>
+      <Figure size="caption" bold testID={testID}>
+        {value || '–'}
+      </Figure>
+    </View>
+  );
+}
+
+function Speed({ car }: { car: string }): ReactElement {
+  const { t } = useTranslation('track');
+  const { timeline } = useSessionSource();
+  const visible = usePaneVisible();
+  const speed = useSessionFrame(({ offsetMs }) => (visible ? timeline.carAt(car, offsetMs)?.speed : undefined));
+  return <Reading testID="callout-speed" caption={t('callout.speed')} value={String(speed ?? '')} />;
+}
+
+/** The selected car's place, gaps, tyre and speed, in a corner so that the race stays in view. */
+export function CarCallout({ car }: { car: string }): ReactElement | null {
+  const { t } = useTranslation('track');
+  const wording = useWording();
+  const driver = useSessionFrame(({ drivers }) => drivers[car]);
+  const line = useSessionFrame(({ lines }) => lines.find(({ driverNumber }) => driverNumber === car));
+  if (!driver || !line) return null;
+  const ahead = (gap: string) => (line.position === 1 ? '' : wording.gap(gap));
+  return (
+    <View testID="car-callout" role="group" aria-label={driver.fullName} style={styles.card}>
+      <TeamStripe colour={driver.teamColour} />
+      <View style={styles.who}>
+        <View style={styles.row}>
+          <RankPlate rank={line.position} testID="callout-position" />
+          <TyreMark compound={line.compound} />
+        </View>
+        <Figure bold>{driver.code}</Figure>
+      </View>
+      <Reading testID="callout-gap" caption={t('callout.gap')} value={ahead(line.gapToLeader)} />
+      <Reading testID="callout-interval" caption={t('callout.interval')} value={ahead(line.interval)} />
+      <Speed car={car} />
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({
+  card: {
+    flex: 1,
+    flexDirection: 'row',
+    alignItems: 'center',
+    overflow: 'hidden',
+    borderRadius: radii.row,
+    borderWidth: 1,
+    borderColor: palette.rule,
+    backgroundColor: palette.panel,
+  },
+  who: { alignItems: 'center', paddingHorizontal: space.xs },
+  row: { flexDirection: 'row', gap: 2 },
+  reading: { flexGrow: 1, alignItems: 'center', gap: 2, borderLeftWidth: 1, borderLeftColor: palette.rule },
+});

@@ -1,0 +1,125 @@
+import { GLView, type ExpoWebGLRenderingContext } from 'expo-gl';
+import { useCallback, useEffect, useState, type ReactElement } from 'react';
+import { useErrorBoundary } from 'react-error-boundary';
+import { useTranslation } from 'react-i18next';
+import { StyleSheet, View } from 'react-native';
+import { cornerName } from '../../../timing/circuit/layout';
+import { useFrames } from '../../hooks/useFrames';
+import { useReducedMotion } from '../../hooks/useReducedMotion';
+import { palette } from '../../styles/tokens';
+import { track } from '../../styles/track.styles';
+import type { CircuitViewProps } from '../../types/map';
+import { BADGE_RADIUS } from '../../utils/map/cornerBadges';
+import { Figure } from '../Figure';
+import { CarLayer, useCarPainter } from './CarLayer';
+import { MapButton } from './MapButton';
+import { MapSurface } from './MapSurface';
+import { ReliefDirector } from './relief/ReliefDirector';
+import { Sprite } from './Sprite';
+
+/** The 3D view of one circuit; give it a new key for another. */
+export default function CircuitRelief({ circuit, stage, traffic, flags }: CircuitViewProps): ReactElement {
+  const { t } = useTranslation('track');
+  const { showBoundary } = useErrorBoundary();
+  const painter = useCarPainter();
+  const reducedMotion = useReducedMotion();
+  const [director] = useState(() => new ReliefDirector(circuit));
+  const [wantsToFollow, setWantsToFollow] = useState(false);
+  const selectedCar = traffic.cars.find(({ id }) => id === traffic.selected);
+  const followed = wantsToFollow ? selectedCar : undefined;
+  const { orbit } = director;
+
+  const redraw = useFrames(
+    useCallback(
+      (offsetMs) => {
+        const fix = followed && traffic.fixOf(followed, offsetMs);
+        if (fix) director.follow(fix, !reducedMotion);
+        painter.draw(circuit, director.draw(stage, flags), traffic, offsetMs);
+      },
+      [director, painter, circuit, stage, traffic, flags, followed, reducedMotion],
+    ),
+  );
+  useEffect(() => () => director.detach(), [director]);
+
+  const attach = (gl: ExpoWebGLRenderingContext) => {
+    try {
+      director.attach(gl);
+      redraw();
+    } catch (error) {
+      showBoundary(error);
+    }
+  };
+  const steer = (change: () => void) => {
+    change();
+    redraw();
+  };
+  const reset = () => {
+    setWantsToFollow(false);
+    steer(() => orbit.reset());
+  };
+  const follow = () => {
+    setWantsToFollow(true);
+    orbit.startFollowing();
+  };
+
+  return (
+    <>
+      <MapSurface
+        testID="map-3d"
+        draggable
+        onDrag={(dx, dy) => steer(() => orbit.turn(dx, dy))}
+        onSecondDrag={(_dx, dy) => steer(() => orbit.turn(0, dy))}
+        onZoom={(factor, at) => steer(() => orbit.zoomBy(factor, followed ? null : at))}
+        onTap={(at) => traffic.select(painter.carAt(at))}
+        onDoubleTap={reset}
+      >
+        <View aria-hidden style={StyleSheet.absoluteFill}>
+          <GLView
+            style={StyleSheet.absoluteFill}
+            onContextCreate={attach}
+            onLayout={() => steer(() => director.invalidate())}
+          />
+          {circuit.corners.map(cornerName).map((name) => (
+            <Sprite
+              key={name}
+              ref={director.badgeSprites.refOf(name)}
+              testID={`corner-${name}`}
+              width={2 * BADGE_RADIUS + (name.length > 2 ? 6 : 1)}
+              height={2 * BADGE_RADIUS + 1}
+              style={styles.badge}
+            >
+              <Figure bold tone="ash" allowFontScaling={false} style={styles.number}>
+                {name}
+              </Figure>
+            </Sprite>
+          ))}
+        </View>
+        <CarLayer painter={painter} traffic={traffic} size={stage.size} />
+      </MapSurface>
+      <View style={track.viewButtons}>
+        {selectedCar && (
+          <MapButton
+            testID="map-follow"
+            icon="locate-outline"
+            label={t('follow', { driver: selectedCar.name })}
+            on={wantsToFollow}
+            onPress={wantsToFollow ? reset : follow}
+          />
+        )}
+        <MapButton testID="map-reset" icon="contract-outline" label={t('resetView')} onPress={reset} />
+      </View>
+    </>
+  );
+}
+
+const styles = StyleSheet.create({
+  badge: {
+    alignItems: 'center',
+    justifyContent: 'center',
+    borderRadius: 2 * BADGE_RADIUS,
+    borderWidth: 1,
+    borderColor: palette.rule,
+    backgroundColor: palette.night,
+  },
+  number: { fontSize: 10 },
+});

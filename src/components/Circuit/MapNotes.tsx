@@ -1,0 +1,69 @@
+import type { ReactElement } from 'react';
+import { useTranslation } from 'react-i18next';
+import { StyleSheet, View } from 'react-native';
+import { useSessionFrame, useSessionSource } from '../../hooks/useSessionFrame';
+import { palette, radii, space, type Tone } from '../../styles/tokens';
+import { neutralisedTone } from '../../styles/track.styles';
+import type { Circuit, RoadFlags } from '../../types/map';
+import { reliefExaggeration } from '../../utils/map/relief';
+import { Words } from '../Words';
+
+interface Props {
+  circuit: Circuit;
+  flags: RoadFlags;
+  view: '2D' | '3D' | 'no3D';
+}
+
+function Note({ text, fill, testID }: { text: string; fill?: Tone; testID: string }): ReactElement {
+  return (
+    <View testID={testID} style={[styles.note, fill && { backgroundColor: palette[fill] }]}>
+      <Words size="caption" bold={fill !== undefined} tone={fill ? 'night' : 'ash'}>
+        {text}
+      </Words>
+    </View>
+  );
+}
+
+/** Says in words what the map shows in colour, and what it cannot show. */
+export function MapNotes({ circuit, flags: { neutralised, yellows }, view }: Props): ReactElement {
+  const { t } = useTranslation(['track', 'common']);
+  const { timeline, topics } = useSessionSource();
+  const published = topics.includes('positions');
+  const inHole = useSessionFrame(
+    ({ lines, offsetMs }) =>
+      published &&
+      lines.some(({ inPit, retired, stopped }) => !inPit && !retired && !stopped) &&
+      !lines.some(({ driverNumber }) => timeline.positionAt(driverNumber, offsetMs)),
+  );
+  const sectorsUnder = (double: boolean) => {
+    const sectors = yellows.filter((yellow) => yellow.double === double).map(({ sector }) => sector);
+    const values = { count: sectors.length, sectors: sectors.join(', ') };
+    const text = double ? t('flags.doubleYellow', values) : t('flags.yellow', values);
+    return sectors.length > 0 && <Note testID="map-yellow" fill="caution" text={text} />;
+  };
+  return (
+    <View role="status" style={styles.notes}>
+      {neutralised && <Note testID="map-flag" fill={neutralisedTone[neutralised]} text={t(`flags.${neutralised}`)} />}
+      {sectorsUnder(true)}
+      {sectorsUnder(false)}
+      {!published && (
+        <Note
+          testID="not-published"
+          fill="mist"
+          text={t('common:labelled', { label: t('positions'), value: t('common:notPublished') })}
+        />
+      )}
+      {inHole && <Note testID="map-no-positions" fill="mist" text={t('noPositions')} />}
+      {view === 'no3D' && <Note testID="map-no-3d" fill="mist" text={t('no3D')} />}
+      {view === '3D' && (
+        <Note testID="map-exaggeration" text={t('exaggeration', { times: reliefExaggeration(circuit) })} />
+      )}
+      {circuit.estimated && <Note testID="map-estimated" text={t('estimated')} />}
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({
+  notes: { flex: 1, alignItems: 'flex-start', justifyContent: 'flex-end', gap: space.xs },
+  note: { paddingHorizontal: 6, paddingVertical: 2, borderRadius: radii.tag, backgroundColor: `${palette.night}CC` },
+});

@@ -1,0 +1,85 @@
+import { useMemo, useState } from 'react';
+import { useTranslation } from 'react-i18next';
+import { CarLocator } from '../../timing/circuit/CarLocator';
+import { METRE } from '../../timing/circuit/layout';
+import type { SessionType } from '../../timing/model/calendar';
+import type { SessionState } from '../../timing/model/session';
+import type { Timeline } from '../../timing/replay/Timeline';
+import { setPreferences, usePreferencesStore } from '../store/usePreferencesStore';
+import { palette } from '../styles/tokens';
+import type { Circuit, MapCar, MapTraffic } from '../types/map';
+import { mapCarsOf, SAFETY_CAR } from '../utils/map/mapCars';
+import { useSessionFrame, useSessionSource } from './useSessionFrame';
+
+/** No run-off area or paddock is this far from the road: such a fix is wrong. */
+const FAR_OFF = 250 * METRE;
+const PARKED_PRESENCE = 0.6;
+
+const looksTheSame = (a: MapCar, b: MapCar | undefined) =>
+  (Object.keys(a) as (keyof MapCar)[]).every((field) => a[field] === b?.[field]);
+
+/** A selector that gives the same list until a car looks different. */
+function carsSelector(): (state: SessionState, type: SessionType) => readonly MapCar[] {
+  let cars: readonly MapCar[] = [];
+  let read: Pick<SessionState, 'lines' | 'drivers'> | undefined;
+  return (state, type) => {
+    if (state.lines === read?.lines && state.drivers === read.drivers) return cars;
+    read = state;
+    const next = mapCarsOf(state, type).map((car, index) => (looksTheSame(car, cars[index]) ? cars[index]! : car));
+    if (next.length !== cars.length || next.some((car, index) => car !== cars[index])) cars = next;
+    return cars;
+  };
+}
+
+function fixFinder({ loop, pitLane }: Circuit, timeline: Timeline): MapTraffic['fixOf'] {
+  const locator = new CarLocator(loop);
+  return ({ id, garage }, offsetMs) => {
+    const sent = timeline.positionAt(id, offsetMs);
+    // Some feeds hide a car in the pits; the timing still says that it is there.
+    const point = sent ?? (garage === null ? undefined : pitLane[Math.floor(garage * pitLane.length)]);
+    if (!point) return null;
+    const { distance, offset } = locator.locate(id, point);
+    if (offset > FAR_OFF) return null;
+    return {
+      // The road's height, since each session measures its own from a different base.
+      point: { x: point.x, y: point.y, z: loop.pointAt(distance).z },
+      distance,
+      presence: sent?.presence ?? PARKED_PRESENCE,
+      offTrack: sent?.status === 'OffTrack',
+    };
+  };
+}
+
+const select = (car: string | null): void => {
+  if (car !== null && car !== SAFETY_CAR) setPreferences({ selectedDriver: car });
+};
+
+/** The cars to draw, and where each is at a moment. */
+export function useMapTraffic(circuit: Circuit, safetyCarOut: boolean): MapTraffic {
+  const { t } = useTranslation('track');
+  const { timeline, header, topics } = useSessionSource();
+  const [selectCars] = useState(carsSelector);
+  const drivers = useSessionFrame((state) => selectCars(state, header.type));
+  const selected = usePreferencesStore((preferences) => preferences.selectedDriver);
+  const fixOf = useMemo(() => fixFinder(circuit, timeline), [circuit, timeline]);
+  const published = topics.includes('positions');
+
+  return useMemo(() => {
+    const safetyCar: MapCar = {
+      id: SAFETY_CAR,
+      code: t('safetyCarCode'),
+      name: t('flags.safetyCar'),
+      colour: palette.safetyCar,
+      hollow: false,
+      out: false,
+      garage: null,
+      tagged: true,
+    };
+    const cars = [
+      ...drivers.filter(({ id }) => id === selected),
+      ...(safetyCarOut ? [safetyCar] : []),
+      ...drivers.filter(({ id }) => id !== selected),
+    ];
+    return { cars: published ? cars : [], selected, select, fixOf };
+  }, [drivers, selected, safetyCarOut, published, fixOf, t]);
+}

@@ -1,0 +1,57 @@
+import { boundsOf, rotate } from '../../../timing/circuit/geometry';
+import type { CircuitLayout, FlatPoint } from '../../../timing/circuit/layout';
+import type { Stage } from '../../types/map';
+import { contains, thinned } from './boxes';
+
+/** Turns the feed's frame into the screen's: rotate, flip y, scale, then move the origin to `x`, `y`. */
+export interface MapFit extends FlatPoint {
+  rotation: number;
+  scale: number;
+}
+
+/** Room for the corner numbers outside the road. */
+export const MAP_MARGIN = 26;
+const TURNS = [0, 90, -15, 15, -30, 30, -45, 45, -60, 60, -75, 75];
+/** Fans know a circuit one way up, so another way must draw it this much larger. */
+const WORTH_TURNING = 1.25;
+const SHRINKS = Array.from({ length: 25 }, (_, step) => 0.97 ** step);
+const NUDGES = [0, 0.5, -0.5, 1, -1];
+
+export function toScreen({ rotation, scale, x, y }: MapFit, point: FlatPoint): FlatPoint {
+  const turned = rotate(point, rotation);
+  return { x: x + turned.x * scale, y: y - turned.y * scale };
+}
+
+/** The largest drawing of the circuit that stays in the pane and out from under its controls. */
+export function fitCircuit(layout: CircuitLayout, stage: Stage): MapFit {
+  const outline = thinned(layout.points, 150);
+  const [usual, ...others] = TURNS.map((turn) => fitAtRotation(outline, layout.rotation + turn, stage));
+  const largest = others.reduce((best, fit) => (fit.scale > best.scale * 1.02 ? fit : best));
+  return largest.scale > usual!.scale * WORTH_TURNING ? largest : usual!;
+}
+
+function fitAtRotation(outline: readonly FlatPoint[], rotation: number, { size, covered }: Stage): MapFit {
+  const points = outline.map((point) => toScreen({ rotation, scale: 1, x: 0, y: 0 }, point));
+  const bounds = boundsOf(points);
+  const [width, height] = [Math.max(1, size.width - 2 * MAP_MARGIN), Math.max(1, size.height - 2 * MAP_MARGIN)];
+  const fullScale = Math.min(width / bounds.x.size, height / bounds.y.size);
+  const placed = (scale: number, across: number, down: number): MapFit => ({
+    rotation,
+    scale,
+    x: size.width / 2 - bounds.x.middle * scale + (across * (width - bounds.x.size * scale)) / 2,
+    y: size.height / 2 - bounds.y.middle * scale + (down * (height - bounds.y.size * scale)) / 2,
+  });
+  const isClear = ({ scale, x, y }: MapFit) =>
+    points.every((point) => {
+      const onScreen = { x: x + point.x * scale, y: y + point.y * scale };
+      return !covered.some((box) => contains(box, onScreen, MAP_MARGIN / 2));
+    });
+
+  for (const shrink of SHRINKS) {
+    const fit = NUDGES.flatMap((across) => NUDGES.map((down) => placed(fullScale * shrink, across, down))).find(
+      isClear,
+    );
+    if (fit) return fit;
+  }
+  return placed(fullScale * SHRINKS.at(-1)!, 0, 0);
+}
