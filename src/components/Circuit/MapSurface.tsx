@@ -25,7 +25,6 @@ interface Props {
   children: ReactNode;
 }
 
-const ON_JS = { disableReanimated: true };
 const TAP_SLOP = 10;
 
 /** The touch and mouse gestures that both views share. */
@@ -33,32 +32,39 @@ export function MapSurface({ testID, draggable, children, ...on }: Props): React
   const surface = useRef<ComponentRef<typeof View>>(null);
   usePagerLock(draggable);
   useWheel(surface, on.onZoom);
+  // The views keep their state in JavaScript, so the callbacks run there and not on the UI thread.
   const gestures = useSimultaneousGestures(
     usePanGesture({
-      ...ON_JS,
+      disableReanimated: true,
       enabled: draggable,
       minDistance: TAP_SLOP / 2,
       onUpdate: ({ changeX, changeY, numberOfPointers }) => numberOfPointers === 1 && on.onDrag(changeX, changeY),
     }),
     usePanGesture({
-      ...ON_JS,
+      disableReanimated: true,
       minPointers: 2,
       averageTouches: true,
       onUpdate: ({ changeX, changeY, numberOfPointers }) => numberOfPointers > 1 && on.onSecondDrag(changeX, changeY),
     }),
     usePanGesture({
-      ...ON_JS,
+      disableReanimated: true,
       // Where there is no mouse, a finger would count as this button too.
       enabled: process.env.EXPO_OS === 'web',
       mouseButton: MouseButton.RIGHT,
       onUpdate: ({ changeX, changeY }) => on.onSecondDrag(changeX, changeY),
     }),
     usePinchGesture({
-      ...ON_JS,
+      disableReanimated: true,
       onUpdate: ({ scaleChange, focalX, focalY }) => on.onZoom(scaleChange, { x: focalX, y: focalY }),
     }),
-    useTapGesture({ ...ON_JS, maxDistance: TAP_SLOP, onActivate: on.onTap }),
-    useTapGesture({ ...ON_JS, maxDistance: 2 * TAP_SLOP, numberOfTaps: 2, maxDelay: 300, onActivate: on.onDoubleTap }),
+    useTapGesture({ disableReanimated: true, maxDistance: TAP_SLOP, onActivate: on.onTap }),
+    useTapGesture({
+      disableReanimated: true,
+      maxDistance: 2 * TAP_SLOP,
+      numberOfTaps: 2,
+      maxDelay: 300,
+      onActivate: on.onDoubleTap,
+    }),
   );
   return (
     <View ref={surface} testID={testID} style={styles.surface}>
