@@ -4,7 +4,7 @@ import type { DecoderContext } from './DecoderContext';
 import { duration, fields, instant, isCarNumber, isoTime, numeric, positive, text, truthy } from './values';
 import type { Fields } from './values';
 
-const NO_TEAM_COLOUR = '#9CA3AF';
+export const NO_TEAM_COLOUR = '#9CA3AF';
 
 const TRACK_LABELS = new Map<string, TrackStatus['label']>([
   ['1', 'AllClear'],
@@ -35,7 +35,7 @@ export function readWeather(context: DecoderContext): void {
   });
 }
 
-function driverFrom(number: string, entry: Fields): Driver {
+export function driverFrom(number: string, entry: Fields): Driver {
   const names = [text(entry.FirstName), text(entry.LastName)];
   const colour = /^#?([0-9a-f]{6})$/i.exec(text(entry.TeamColour))?.[1];
   return {

@@ -1,0 +1,75 @@
+import ICAL from 'ical.js';
+import { sessionTypeOf } from '../../timing/feed/sessionInfo';
+import { isoTime } from '../../timing/feed/values';
+import { meetingKeyByDate, type SessionHeader } from '../../timing/model/calendar';
+import { messageOf } from '../runtime/log';
+import { plannedEnd, sessionKeyByStart } from './dates';
+import { venueByTitle } from './venues';
+
+const OUR_SPORT = /formul[ae] ?(1|one)\b|\bF1\b|grand prix/i;
+const OTHER_SERIES = /formul[ae] ?[2-4e]\b|\bF[2-4]\b|academy|moto ?(gp|[23])|supercup|indycar/i;
+const MAX_SUMMARY_LENGTH = 300;
+
+/** In the order in which they are tried, with the name that the archive uses. */
+const SESSION_NAMES: [RegExp, string][] = [
+  [/^(?:free practice|practice|fp) ?([1-3])$/i, 'Practice $1'],
+  [/^sprint (?:qualif\w+|shootout)$/i, 'Sprint Qualifying'],
+  [/^sprint(?: race)?$/i, 'Sprint'],
+  [/^qualif\w+$/i, 'Qualifying'],
+  [/^race$/i, 'Race'],
+];
+
+/** Calendars often name a zone without defining it. */
+function inNamedZone(time: ICAL.Time, timeZone: string): number {
+  const format = new Intl.DateTimeFormat('sv-SE', { timeZone, dateStyle: 'short', timeStyle: 'medium' });
+  const aheadMs = (utcMs: number): number => Date.parse(`${format.format(utcMs).replace(' ', 'T')}Z`) - utcMs;
+  const wallMs = Date.parse(`${time.toString()}Z`);
+  return wallMs - aheadMs(wallMs - aheadMs(wallMs));
+}
+
+function instantOf(event: ICAL.Component, name: 'dtstart' | 'dtend'): string | null {
+  const property = event.getFirstProperty(name);
+  const time = property?.getFirstValue();
+  if (!property || !(time instanceof ICAL.Time) || time.isDate) return null;
+  const zone = property.getFirstParameter('tzid');
+  const undefinedZone = zone && time.zone === ICAL.Timezone.localTimezone;
+  return isoTime(undefinedZone ? inNamedZone(time, zone) : time.toJSDate().getTime());
+}
+
+function sessionOf(event: ICAL.Component): SessionHeader | null {
+  const read = (name: string): string => String(event.getFirstPropertyValue(name) ?? '').trim();
+  const summary = read('summary').slice(0, MAX_SUMMARY_LENGTH);
+  if (!OUR_SPORT.test(summary) || OTHER_SERIES.test(summary) || /^cancelled$/i.test(read('status'))) return null;
+  const [, title = '', kind = ''] = /^(.*)\s[-–—]\s(.*)$/.exec(summary) ?? [];
+  const known = SESSION_NAMES.find(([pattern]) => pattern.test(kind));
+  const start = known && instantOf(event, 'dtstart');
+  if (!start) return null;
+
+  const year = Number(start.slice(0, 4));
+  const name = kind.replace(...known);
+  const type = sessionTypeOf(name, year);
+  const country = read('location');
+  const meetingName = country ? `${country} Grand Prix` : title;
+  return {
+    key: sessionKeyByStart(start),
+    meetingKey: meetingKeyByDate(start.slice(0, 10)),
+    ...(venueByTitle(title, year) ?? { meetingName, country, circuitKey: 0, circuitName: '' }),
+    type,
+    name,
+    start,
+    end: instantOf(event, 'dtend') ?? plannedEnd(type, start),
+    gmtOffset: '00:00:00',
+    archivePath: null,
+  };
+}
+
+/** The timed Formula 1 sessions in an iCalendar, oldest first. Throws when `text` is not one. */
+export function readCalendar(text: string): SessionHeader[] {
+  if (!/^\s*BEGIN:VCALENDAR/i.test(text)) throw new Error('it does not begin with BEGIN:VCALENDAR');
+  try {
+    const events = new ICAL.Component(ICAL.parse(text.trim())).getAllSubcomponents('vevent');
+    return events.flatMap((event) => sessionOf(event) ?? []).sort((a, b) => a.start.localeCompare(b.start));
+  } catch (error) {
+    throw new Error(`it is damaged (${messageOf(error)})`);
+  }
+}
