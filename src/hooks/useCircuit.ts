@@ -5,6 +5,7 @@ import { circuitLayoutSchema, type CircuitLayout } from '../../timing/circuit/la
 import { Loop } from '../../timing/circuit/Loop';
 import type { Circuit } from '../types/map';
 import type { SessionSource } from '../types/player';
+import { spreadPitLane } from '../utils/map/pitSpread';
 import { useRelayQuery, type RelayQuery } from './useRelayQuery';
 import { useSessionSource } from './useSessionFrame';
 
@@ -23,10 +24,11 @@ export function useCircuit(): Omit<RelayQuery<unknown>, 'data'> & { circuit: Cir
     live && source.topics.includes('positions') && !query.fetching && (relayed?.borrowed ?? true),
   );
   const layout = surveyed ?? relayed;
-  const circuit = useMemo(
-    () => (layout ? { ...layout, loop: new Loop(layout.points, layout.length) } : null),
-    [layout],
-  );
+  const circuit = useMemo(() => {
+    if (!layout) return null;
+    const loop = new Loop(layout.points, layout.length);
+    return { ...layout, loop, pits: spreadPitLane(loop, layout.pitLane) };
+  }, [layout]);
   return { ...query, circuit };
 }
 

@@ -1,7 +1,6 @@
 import { useMemo, useState } from 'react';
 import { useTranslation } from 'react-i18next';
-import { CarLocator } from '../../timing/circuit/CarLocator';
-import { METRE } from '../../timing/circuit/layout';
+import { CarFinder } from '../../timing/circuit/CarFinder';
 import type { SessionType } from '../../timing/model/calendar';
 import type { SessionState } from '../../timing/model/session';
 import type { Timeline } from '../../timing/replay/Timeline';
@@ -10,10 +9,6 @@ import { palette } from '../styles/tokens';
 import type { Circuit, MapCar, MapTraffic } from '../types/map';
 import { mapCarsOf, SAFETY_CAR } from '../utils/map/mapCars';
 import { useSessionFrame, useSessionSource } from './useSessionFrame';
-
-/** No run-off area or paddock is this far from the road: such a fix is wrong. */
-const FAR_OFF = 250 * METRE;
-const PARKED_PRESENCE = 0.6;
 
 const looksTheSame = (a: MapCar, b: MapCar | undefined) =>
   (Object.keys(a) as (keyof MapCar)[]).every((field) => a[field] === b?.[field]);
@@ -31,22 +26,11 @@ function carsSelector(): (state: SessionState, type: SessionType) => readonly Ma
   };
 }
 
-function fixFinder({ loop, pitLane }: Circuit, timeline: Timeline): MapTraffic['fixOf'] {
-  const locator = new CarLocator(loop);
-  return ({ id, garage }, offsetMs) => {
-    const sent = timeline.positionAt(id, offsetMs);
-    // Some feeds hide a car in the pits; the timing still says that it is there.
-    const point = sent ?? (garage === null ? undefined : pitLane[Math.floor(garage * pitLane.length)]);
-    if (!point) return null;
-    const { distance, offset } = locator.locate(id, point);
-    if (offset > FAR_OFF) return null;
-    return {
-      // The road's height, since each session measures its own from a different base.
-      point: { x: point.x, y: point.y, z: loop.pointAt(distance).z },
-      distance,
-      presence: sent?.presence ?? PARKED_PRESENCE,
-      offTrack: sent?.status === 'OffTrack',
-    };
+function fixFinder(circuit: Circuit, timeline: Timeline): MapTraffic['fixOf'] {
+  const finder = new CarFinder(circuit, timeline);
+  return (car, offsetMs) => {
+    const fix = finder.find(car, offsetMs);
+    return fix && { ...fix, point: circuit.pits.spread(fix.point, fix) };
   };
 }
 
@@ -73,6 +57,7 @@ export function useMapTraffic(circuit: Circuit, safetyCarOut: boolean): MapTraff
       hollow: false,
       out: false,
       garage: null,
+      gridPosition: null,
       tagged: true,
     };
     const cars = [

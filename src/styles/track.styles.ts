@@ -32,7 +32,7 @@ export function controlBoxes({ width, height }: Size): Box[] {
     box(space.sm, space.sm, HEADER),
     box(width - space.sm - MODES_WIDTH, space.sm, { width: MODES_WIDTH, height: TOUCH_TARGET }),
     box(0, height - NOTES.height, NOTES),
-    box(width - 2 * TOUCH_TARGET, height - TOUCH_TARGET, { width: 2 * TOUCH_TARGET, height: TOUCH_TARGET }),
+    box(width - BUTTONS_WIDTH, height - TOUCH_TARGET, { width: BUTTONS_WIDTH, height: TOUCH_TARGET }),
   ];
 }
 
@@ -64,4 +64,4 @@ export const track = StyleSheet.create({
 
 /** None where it would leave the map too little room. */
 export const heightsStripHeight = (paneHeight: number): number =>
-  paneHeight < 300 ? 0 : Math.min(116, Math.max(76, Math.round(paneHeight * 0.17)));
+  paneHeight < 300 ? 0 : Math.min(116, Math.max(80, Math.round(paneHeight * 0.18)));

@@ -1,6 +1,7 @@
+import type { CarFix, Whereabouts } from '../../timing/circuit/CarFinder';
 import type { YellowStretch } from '../../timing/circuit/flagStretches';
 import type { CircuitLayout, FlatPoint, Point } from '../../timing/circuit/layout';
-import type { Loop } from '../../timing/circuit/Loop';
+import type { Loop, Place } from '../../timing/circuit/Loop';
 
 export interface Size {
   width: number;
@@ -12,6 +13,8 @@ export type Box = FlatPoint & Size;
 
 export interface Circuit extends CircuitLayout {
   loop: Loop;
+  /** The pit lane and the cars in it are drawn further from the road than they are. */
+  pits: { lane: Point[]; spread(point: Point, place: Place): Point };
 }
 
 /** The space that a view of the circuit has, and the parts of it that controls cover. */
@@ -31,8 +34,7 @@ export interface Lens extends Stage {
   badges: readonly FlatPoint[];
 }
 
-export interface MapCar {
-  id: string;
+export interface MapCar extends Whereabouts {
   code: string;
   name: string;
   colour: string;
@@ -40,18 +42,8 @@ export interface MapCar {
   hollow: boolean;
   /** Retired, stopped or knocked out. */
   out: boolean;
-  /** How far down the pit lane its garage is, from 0 to 1; null unless the timing has it in the pits. */
-  garage: number | null;
   /** False for a car that waits in its garage, where twenty codes would hide the road. */
   tagged: boolean;
-}
-
-/** Where a car is to be drawn. */
-export interface CarFix {
-  point: Point;
-  distance: number;
-  presence: number;
-  offTrack: boolean;
 }
 
 export interface MapTraffic {

@@ -6,7 +6,8 @@ import type { CircuitLayout, Point } from './layout';
 import { tracePitLane } from './pitLane';
 import { findSectorLines, findStartLine } from './timingLines';
 
-const roundPoint = ({ x, y, z }: Point): Point => ({ x: Math.round(x), y: Math.round(y), z: Math.round(z) });
+/** Heights keep more digits, since the 3D view multiplies them. */
+const roundPoint = ({ x, y, z }: Point): Point => ({ x: Math.round(x), y: Math.round(y), z: Math.round(z * 20) / 20 });
 
 /** Draws a circuit from the laps of one session. Null where they are too few or too rough to trust. */
 export async function buildCircuit(circuitKey: number, source: LapSource): Promise<CircuitLayout | null> {

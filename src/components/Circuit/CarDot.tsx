@@ -5,8 +5,9 @@ import type { MapCar } from '../../types/map';
 import { SAFETY_CAR } from '../../utils/map/mapCars';
 import { TAG } from '../../utils/map/TagPlacer';
 import { Figure } from '../Figure';
-import { TETHER_LENGTH, type CarPainter } from './CarPainter';
+import type { CarPainter } from './CarPainter';
 import { Sprite } from './Sprite';
+import { Tether } from './Tether';
 
 interface Props {
   car: MapCar;
@@ -26,12 +27,7 @@ export const CarDot = memo(function CarDot({ car, painter, size, selected, onSel
   const tint = car.out ? palette.ash : colour;
   return (
     <>
-      <Sprite
-        ref={painter.tethers.refOf(id)}
-        width={TETHER_LENGTH}
-        height={1}
-        style={[styles.tether, { backgroundColor: fill ?? tint }]}
-      />
+      <Tether ref={painter.tethers.refOf(id)} colour={fill ?? tint} />
       <Sprite
         ref={painter.dots.refOf(id)}
         width={size}
@@ -67,7 +63,6 @@ export const CarDot = memo(function CarDot({ car, painter, size, selected, onSel
 });
 
 const styles = StyleSheet.create({
-  tether: { pointerEvents: 'none' },
   round: { position: 'absolute', inset: 0, borderRadius: radii.sheet },
   ring: { borderWidth: 1.5, borderColor: palette.chalk, boxShadow: `0 0 0 1px ${palette.night}` },
   square: { borderRadius: 2 },

@@ -6,8 +6,8 @@ import type { Circuit, Lens, MapTraffic, Size } from '../../types/map';
 import { contains, isWithin, thinned } from '../../utils/map/boxes';
 import { TAG, TagPlacer, type TagAnchor } from '../../utils/map/TagPlacer';
 import { SpriteSet } from './SpriteSet';
+import { tetherPose } from './Tether';
 
-export const TETHER_LENGTH = 40;
 const PLACE_EVERY_MS = 150;
 const GLIDE_MS = 70;
 
@@ -81,7 +81,7 @@ export class CarPainter {
     for (const car of this.shown) this.drawTag(car, glide);
   }
 
-  private drawTag({ id, x, y, radius, presence }: Shown, glide: number): void {
+  private drawTag({ id, x, y, presence }: Shown, glide: number): void {
     const slot = this.slots.get(id);
     if (!slot) {
       this.tags.pose(id, null);
@@ -97,8 +97,6 @@ export class CarPainter {
     // To the nearest point of the tag.
     const dx = offset.x - clamp(offset.x, 2 - TAG.width / 2, TAG.width / 2 - 2);
     const dy = offset.y - clamp(offset.y, 2 - TAG.height / 2, TAG.height / 2 - 2);
-    const length = Math.hypot(dx, dy);
-    const tether = { x: x + dx / 2, y: y + dy / 2, angle: Math.atan2(dy, dx), scaleX: length / TETHER_LENGTH };
-    this.tethers.pose(id, length > radius + 2 ? { ...tether, opacity: presence } : null);
+    this.tethers.pose(id, tetherPose({ x, y }, dx, dy, presence));
   }
 }

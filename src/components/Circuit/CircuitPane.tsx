@@ -78,7 +78,7 @@ export function CircuitPane({ circuit }: { circuit: Circuit }): ReactElement {
           </View>
         </View>
         <View style={track.notes}>
-          <MapNotes circuit={circuit} flags={flags} view={relief.failed ? 'no3D' : shown} />
+          <MapNotes {...scene} view={relief.failed ? 'no3D' : shown} />
         </View>
         {stripRoom > 0 && (
           <View style={track.foldButton}>

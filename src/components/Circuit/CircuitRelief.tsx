@@ -3,19 +3,15 @@ import { useCallback, useEffect, useState, type ReactElement } from 'react';
 import { useErrorBoundary } from 'react-error-boundary';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
-import { cornerName } from '../../../timing/circuit/layout';
 import { useFrames } from '../../hooks/useFrames';
 import { useReducedMotion } from '../../hooks/useReducedMotion';
-import { palette } from '../../styles/tokens';
 import { track } from '../../styles/track.styles';
 import type { CircuitViewProps } from '../../types/map';
-import { BADGE_RADIUS } from '../../utils/map/cornerBadges';
-import { Figure } from '../Figure';
 import { CarLayer, useCarPainter } from './CarLayer';
 import { MapButton } from './MapButton';
 import { MapSurface } from './MapSurface';
+import { ReliefCorners } from './relief/ReliefCorners';
 import { ReliefDirector } from './relief/ReliefDirector';
-import { Sprite } from './Sprite';
 
 /** The 3D view of one circuit; give it a new key for another. */
 export default function CircuitRelief({ circuit, stage, traffic, flags }: CircuitViewProps): ReactElement {
@@ -79,20 +75,7 @@ export default function CircuitRelief({ circuit, stage, traffic, flags }: Circui
             onContextCreate={attach}
             onLayout={() => steer(() => director.invalidate())}
           />
-          {circuit.corners.map(cornerName).map((name) => (
-            <Sprite
-              key={name}
-              ref={director.badgeSprites.refOf(name)}
-              testID={`corner-${name}`}
-              width={2 * BADGE_RADIUS + (name.length > 2 ? 6 : 1)}
-              height={2 * BADGE_RADIUS + 1}
-              style={styles.badge}
-            >
-              <Figure bold tone="ash" allowFontScaling={false} style={styles.number}>
-                {name}
-              </Figure>
-            </Sprite>
-          ))}
+          <ReliefCorners corners={circuit.corners} director={director} />
         </View>
         <CarLayer painter={painter} traffic={traffic} size={stage.size} />
       </MapSurface>
@@ -111,15 +94,3 @@ export default function CircuitRelief({ circuit, stage, traffic, flags }: Circui
     </>
   );
 }
-
-const styles = StyleSheet.create({
-  badge: {
-    alignItems: 'center',
-    justifyContent: 'center',
-    borderRadius: 2 * BADGE_RADIUS,
-    borderWidth: 1,
-    borderColor: palette.rule,
-    backgroundColor: palette.night,
-  },
-  number: { fontSize: 10 },
-});

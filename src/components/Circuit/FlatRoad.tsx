@@ -18,12 +18,12 @@ interface Props {
 }
 
 const STROKE = { fill: 'none', strokeLinejoin: 'round', strokeLinecap: 'round' } as const;
-const SHORTEST_STRAIGHT = 380 * METRE;
+const SHORTEST_STRAIGHT = 450 * METRE;
 const CHEQUERS = [0, 1, 2, 3, 4, 5];
 
 /** Everything on the flat map that does not move. */
 export const FlatRoad = memo(function FlatRoad({ circuit, fit, width, badges, flags }: Props): ReactElement {
-  const { loop, pitLane, sectorLines } = circuit;
+  const { loop, pits, sectorLines } = circuit;
   const pathOf = (points: readonly FlatPoint[]) => svgPath(points.map((point) => toScreen(fit, point)));
   /** Puts the origin on the road, with x in the direction of travel. */
   const along = (distance: number) => {
@@ -33,16 +33,16 @@ export const FlatRoad = memo(function FlatRoad({ circuit, fit, width, badges, fl
   const lap = `${pathOf(circuit.points)}Z`;
   const { neutralised, yellows } = flags;
   const alert = neutralised && palette[neutralisedTone[neutralised]];
-  const [line, square, arrow] = [width * 0.36, width * 0.3, width * 0.42];
+  const [line, square, arrow] = [width * 0.36, width * 0.3, width * 0.5];
 
   return (
     <>
       <Path d={lap} fill={palette.panel} fillOpacity={0.55} />
       {alert && <Path d={lap} {...STROKE} stroke={alert} strokeOpacity={0.16} strokeWidth={width + 12} />}
-      {pitLane.length > 0 && (
+      {pits.lane.length > 0 && (
         <Path
           testID="pit-lane"
-          d={pathOf(pitLane)}
+          d={pathOf(pits.lane)}
           {...STROKE}
           stroke={palette.ash}
           strokeWidth={1.5}
@@ -59,20 +59,12 @@ export const FlatRoad = memo(function FlatRoad({ circuit, fit, width, badges, fl
         strokeDasharray={neutralised === 'virtualSafetyCar' ? [2 * line, 2.2 * line] : undefined}
       />
       {straightsOf(circuit).map((distance) => (
-        <G key={distance} transform={along(distance)}>
-          <Path
-            d={`M${-arrow} ${-arrow}L${arrow * 0.6} 0L${-arrow} ${arrow}`}
-            {...STROKE}
-            stroke={palette.rule}
-            strokeWidth={6}
-          />
-          <Path
-            d={`M${-arrow} ${-arrow}L${arrow * 0.6} 0L${-arrow} ${arrow}`}
-            {...STROKE}
-            stroke={alert ?? palette.mist}
-            strokeWidth={2}
-          />
-        </G>
+        <Path
+          key={distance}
+          transform={along(distance)}
+          d={`M${-arrow} ${-arrow}L${arrow * 1.2} 0L${-arrow} ${arrow}L${-arrow * 0.4} 0Z`}
+          fill={alert ?? palette.mist}
+        />
       ))}
       {yellows.map(({ sector, double, from, to }) => {
         const stretch = { ...STROKE, d: pathOf(loop.stretch(from, to)) };
@@ -104,15 +96,8 @@ export const FlatRoad = memo(function FlatRoad({ circuit, fit, width, badges, fl
       </G>
       {badges.map(({ name, x, y, apex }) => (
         <G key={name} testID={`corner-${name}`}>
-          <Line
-            x1={x}
-            y1={y}
-            x2={(x + 2 * apex.x) / 3}
-            y2={(y + 2 * apex.y) / 3}
-            stroke={palette.rule}
-            strokeWidth={1.5}
-          />
-          <Circle cx={x} cy={y} r={BADGE_RADIUS} fill={palette.night} stroke={palette.rule} />
+          <Line x1={x} y1={y} x2={apex.x} y2={apex.y} stroke={palette.ash} strokeOpacity={0.55} />
+          <Circle cx={x} cy={y} r={BADGE_RADIUS} fill={palette.panel} stroke={palette.rule} />
           <Text
             x={x}
             y={y + 3.5}

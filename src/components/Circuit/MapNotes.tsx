@@ -4,13 +4,11 @@ import { StyleSheet, View } from 'react-native';
 import { useSessionFrame, useSessionSource } from '../../hooks/useSessionFrame';
 import { palette, radii, space, type Tone } from '../../styles/tokens';
 import { neutralisedTone } from '../../styles/track.styles';
-import type { Circuit, RoadFlags } from '../../types/map';
+import type { CircuitViewProps } from '../../types/map';
 import { reliefExaggeration } from '../../utils/map/relief';
 import { Words } from '../Words';
 
-interface Props {
-  circuit: Circuit;
-  flags: RoadFlags;
+interface Props extends Omit<CircuitViewProps, 'stage'> {
   view: '2D' | '3D' | 'no3D';
 }
 
@@ -25,15 +23,12 @@ function Note({ text, fill, testID }: { text: string; fill?: Tone; testID: strin
 }
 
 /** Says in words what the map shows in colour, and what it cannot show. */
-export function MapNotes({ circuit, flags: { neutralised, yellows }, view }: Props): ReactElement {
+export function MapNotes({ circuit, traffic, flags: { neutralised, yellows }, view }: Props): ReactElement {
   const { t } = useTranslation(['track', 'common']);
-  const { timeline, topics } = useSessionSource();
-  const published = topics.includes('positions');
+  const published = useSessionSource().topics.includes('positions');
+  const running = traffic.cars.filter(({ garage, out }) => garage === null && !out);
   const inHole = useSessionFrame(
-    ({ lines, offsetMs }) =>
-      published &&
-      lines.some(({ inPit, retired, stopped }) => !inPit && !retired && !stopped) &&
-      !lines.some(({ driverNumber }) => timeline.positionAt(driverNumber, offsetMs)),
+    ({ offsetMs }) => running.length > 0 && !running.some((car) => traffic.fixOf(car, offsetMs)),
   );
   const sectorsUnder = (double: boolean) => {
     const sectors = yellows.filter((yellow) => yellow.double === double).map(({ sector }) => sector);

@@ -14,9 +14,9 @@ import { Figure } from '../Figure';
 import { Words } from '../Words';
 import { HeightsChart } from './HeightsChart';
 
-const INSET = { side: space.md, top: 28, bottom: 24 };
+const INSET = { side: space.md, top: 26, bottom: 22 };
 /** A flat circuit should look flat. */
-const LEAST_RISE = 8 * METRE;
+const LEAST_RISE = 5 * METRE;
 
 /** The lap unrolled, with its climbs, its corners and each car's place on it. */
 export function LapHeights({

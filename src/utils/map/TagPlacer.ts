@@ -13,7 +13,7 @@ const ROW = TAG.height + 1;
 const COLUMN = (TAG.width + 2) / 4;
 const CELL = 6;
 /** Costs are in points of extra distance from the car. */
-const COST = { road: 16, badge: 22, moving: 14, evicting: 16 };
+const COST = { road: 22, badge: 26, moving: 14, evicting: 16, misleading: 12 };
 
 /** Every place that a tag can take, relative to its car, nearest first. */
 const SLOTS = Array.from({ length: 15 * 25 }, (_, index) => {
@@ -24,6 +24,12 @@ const SLOTS = Array.from({ length: 15 * 25 }, (_, index) => {
 
 const isNear = (a: FlatPoint, x: number, y: number, across: number, down: number) =>
   Math.abs(a.x - x) < across && Math.abs(a.y - y) < down;
+
+function isNearerAnother(x: number, y: number, own: TagAnchor, dots: readonly TagAnchor[]): boolean {
+  const reach = (dot: TagAnchor) => Math.hypot(dot.x - x, dot.y - y) - dot.radius;
+  const ownReach = reach(own);
+  return dots.some((dot) => isNear(dot, x, y, TAG.width, 2 * TAG.height) && reach(dot) < ownReach);
+}
 
 /** Finds each car's code a place that covers no other code or car, and keeps it there while it can. */
 export class TagPlacer {
@@ -67,6 +73,7 @@ export class TagPlacer {
           cost += COST.moving + Math.hypot(slot.x - previous.x, slot.y - previous.y) / 8;
         if (cost >= least || !this.isFree(x, y, anchors, taken)) continue;
         if (held.some((tag) => isNear(tag, x, y, TAG.width, TAG.height))) cost += COST.evicting;
+        if (isNearerAnother(x, y, anchor, anchors)) cost += COST.misleading;
         if (cost < least) [best, least] = [slot, cost];
       }
       if (!best) continue;

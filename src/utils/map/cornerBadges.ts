@@ -18,13 +18,13 @@ const SPOTS = [0, 1, 2, 3, 4, 5]
 
 /** Puts each corner's number beside it, clear of the road and of the other numbers. */
 export function placeCornerBadges(
-  { corners, points, pitLane, loop }: Circuit,
+  { corners, points, pits, loop }: Circuit,
   project: (point: FlatPoint) => FlatPoint,
   roadWidth: number,
   stage: Stage | null,
 ): CornerBadge[] {
   const clearance = roadWidth / 2 + BADGE_RADIUS + 1;
-  const roads = [...thinned(points, 600), ...pitLane].map(project);
+  const roads = [...thinned(points, 600), ...pits.lane].map(project);
   const badges: CornerBadge[] = [];
   for (const corner of corners) {
     const apex = project(corner);
@@ -40,8 +40,10 @@ export function placeCornerBadges(
       nearby.every((point) => gapBetween(point, spot) > clearance) &&
       (!stage ||
         (isWithin(stage.size, spot, BADGE_RADIUS) && !stage.covered.some((box) => contains(box, spot, BADGE_RADIUS))));
+    const isBesideApex = (spot: FlatPoint) =>
+      nearby.every((point) => gapBetween(point, spot) > gapBetween(apex, spot) - 3);
     // A number with no room waits for a closer zoom.
-    const spot = spots.find(isFree);
+    const spot = spots.find((at) => isFree(at) && isBesideApex(at)) ?? spots.find(isFree);
     if (spot) badges.push({ ...spot, apex, name: cornerName(corner), distance: corner.distance });
   }
   return badges;

@@ -13,7 +13,7 @@ export interface MapFit extends FlatPoint {
 export const MAP_MARGIN = 26;
 const TURNS = [0, 90, -15, 15, -30, 30, -45, 45, -60, 60, -75, 75];
 /** Fans know a circuit one way up, so another way must draw it this much larger. */
-const WORTH_TURNING = 1.25;
+const WORTH_TURNING = 1.15;
 const SHRINKS = Array.from({ length: 25 }, (_, step) => 0.97 ** step);
 const NUDGES = [0, 0.5, -0.5, 1, -1];
 

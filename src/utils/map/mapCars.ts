@@ -31,6 +31,7 @@ export function mapCarsOf({ lines, drivers }: Pick<SessionState, 'lines' | 'driv
       hollow: driver.teamName !== '' && byTeam[order - 1]?.driver.teamName === driver.teamName,
       out,
       garage: line.inPit ? GARAGES.from + (GARAGES.span * order) / entered.length : null,
+      gridPosition: line.laps === 0 && !line.inPit && !out ? line.gridPosition : null,
       tagged: !line.inPit || (isRacing(type) && !out && line.pitEntryMs !== null),
     };
   });

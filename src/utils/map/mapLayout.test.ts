@@ -17,7 +17,7 @@ const stageOf = (width, height) => ({ size: { width, height }, covered: [{ x: 14
 
 async function circuitOf(outline, circuitKey) {
   const layout = (await buildCircuit(circuitKey, sourceOf(simulateLaps(outline, { laps: 1, noiseM: 0 }))))!;
-  return { ...layout, loop: new Loop(layout.points, layout.length) };
+  return { ...layout, loop: new Loop(layout.points, layout.length), pits: { lane: [], spread: (point) => point } };
 }
 
 it('fills a pane of any shape, clear of its controls', async () => {

@@ -1,7 +1,7 @@
 import { boundsOf, spanOf } from '../../../timing/circuit/geometry';
 import type { CircuitLayout } from '../../../timing/circuit/layout';
 
-const EXAGGERATIONS = [10, 8, 5, 4, 3, 2];
+const EXAGGERATIONS = [15, 10, 8, 5, 4, 3, 2];
 /** The most that the hills may rise, as a share of the circuit's breadth. */
 const STEEPEST = 0.11;
 

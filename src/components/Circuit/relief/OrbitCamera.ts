@@ -5,7 +5,7 @@ import type { ScreenPoint, Size } from '../../../types/map';
 import { MAP_MARGIN } from '../../../utils/map/fitCircuit';
 
 /** Degrees above the ground. */
-const TILT = { least: 10, home: 38, most: 85 };
+const TILT = { least: 10, home: 42, most: 85 };
 const ZOOM = { least: 0.7, following: 3, most: 8 };
 const DEGREES_PER_POINT = 0.4;
 /** The controls along the pane's top and bottom edges. */
@@ -18,12 +18,12 @@ export class OrbitCamera {
   readonly camera = new PerspectiveCamera(30, 1, 0.05, 60);
   /** Goes up whenever the view changes. */
   version = 0;
+  zoom = 1;
   private size: Size = { width: 1, height: 1 };
   private home = { yaw: 0, distance: 4, shift: { x: 0, y: 0 } };
   /** From the home view. */
   private yaw = 0;
   private tilt = TILT.home;
-  private zoom = 1;
   /** How far the viewer has turned from behind the followed car. */
   private chaseYaw = 0;
   private readonly target = new Vector3();

@@ -1,13 +1,15 @@
 import type { ExpoWebGLRenderingContext } from 'expo-gl';
 import { Vector3 } from 'three';
+import type { CarFix } from '../../../../timing/circuit/CarFinder';
 import { gapBetween } from '../../../../timing/circuit/geometry';
 import { METRE, type FlatPoint } from '../../../../timing/circuit/layout';
 import { useReplayStore } from '../../../store/useReplayStore';
-import type { CarFix, Circuit, Lens, RoadFlags, Stage } from '../../../types/map';
+import type { Circuit, Lens, RoadFlags, Stage } from '../../../types/map';
 import { contains, thinned } from '../../../utils/map/boxes';
 import { BADGE_RADIUS, placeCornerBadges } from '../../../utils/map/cornerBadges';
 import { fitCircuit } from '../../../utils/map/fitCircuit';
 import { SpriteSet } from '../SpriteSet';
+import { tetherPose } from '../Tether';
 import { OrbitCamera } from './OrbitCamera';
 import { ReliefFrame } from './ReliefFrame';
 import { buildRelief, HALF_ROAD } from './reliefParts';
@@ -21,6 +23,7 @@ const CHASE_REACH = 150 * METRE;
 export class ReliefDirector {
   readonly orbit = new OrbitCamera();
   readonly badgeSprites = new SpriteSet();
+  readonly badgeTethers = new SpriteSet();
   private readonly frame: ReliefFrame;
   private renderer: ReliefRenderer | null = null;
   private shown: { stage: Stage; flags: string } | null = null;
@@ -64,16 +67,8 @@ export class ReliefDirector {
   draw(stage: Stage, flags: RoadFlags): Lens {
     const { circuit, frame, orbit } = this;
     const showing = { stage, flags: JSON.stringify(flags) };
-    const resized = stage !== this.shown?.stage;
-    if (resized) this.fit(stage);
-    if (resized || showing.flags !== this.shown?.flags) {
-      this.parts = buildRelief(
-        circuit,
-        frame,
-        flags,
-        this.badges.map(({ apex, at }) => [apex, at]),
-      );
-    }
+    if (stage !== this.shown?.stage) this.fit(stage);
+    if (showing.flags !== this.shown?.flags) this.parts = buildRelief(circuit, frame, flags);
     this.shown = showing;
     this.renderer?.draw(this.parts, orbit, stage.size);
 
@@ -104,17 +99,24 @@ export class ReliefDirector {
     );
   }
 
-  /** Where two numbers meet, the nearer one is shown. */
+  /** Numbers draw in towards the road as the view closes in. Where two meet, the nearer one is shown. */
   private poseBadges({ covered }: Stage): FlatPoint[] {
+    const { orbit } = this;
     const shown: FlatPoint[] = [];
-    const projected = this.badges.map(({ name, at }) => ({ name, at: this.orbit.project(at) }));
-    for (const { name, at } of projected.sort((a, b) => (b.at?.scale ?? 0) - (a.at?.scale ?? 0))) {
+    const projected = this.badges.map(({ name, apex, at }) => ({
+      name,
+      from: orbit.project(apex),
+      to: orbit.project(apex.clone().lerp(at, orbit.zoom ** -0.5)),
+    }));
+    for (const { name, from, to } of projected.sort((a, b) => (b.to?.scale ?? 0) - (a.to?.scale ?? 0))) {
       const isFree =
-        at &&
-        shown.every((other) => gapBetween(other, at) > 1.7 * BADGE_RADIUS) &&
-        !covered.some((box) => contains(box, at));
-      this.badgeSprites.pose(name, isFree ? { x: at.x, y: at.y, opacity: 1 } : null);
-      if (isFree) shown.push(at);
+        from &&
+        to &&
+        shown.every((other) => gapBetween(other, to) > 1.9 * BADGE_RADIUS) &&
+        !covered.some((box) => contains(box, to));
+      this.badgeSprites.pose(name, isFree ? { x: to.x, y: to.y, opacity: 1 } : null);
+      this.badgeTethers.pose(name, isFree ? tetherPose(from, to.x - from.x, to.y - from.y, 0.55) : null);
+      if (isFree) shown.push(to);
     }
     return shown;
   }

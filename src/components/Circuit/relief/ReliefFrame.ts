@@ -4,7 +4,7 @@ import type { CircuitLayout, FlatPoint, Point } from '../../../../timing/circuit
 import { reliefExaggeration } from '../../../utils/map/relief';
 
 /** The lowest road stands this far above the ground, so that even it has a wall to show its height. */
-const PLINTH = 0.025;
+const PLINTH = 0.04;
 
 /** The scene's frame: y is up, the ground is at 0, and the circuit has a radius of 1 about the origin. */
 export class ReliefFrame {

@@ -35,7 +35,7 @@ export class ReliefRenderer {
       this.parts = parts;
       scene.add(...parts);
     }
-    [fog.near, fog.far] = [orbit.distance - 0.2, orbit.distance + 2.6];
+    [fog.near, fog.far] = [orbit.distance, orbit.distance + 3.2];
     renderer.setDrawingBufferSize(width, height, PixelRatio.get());
     renderer.render(scene, orbit.camera);
     gl.endFrameEXP();

@@ -8,8 +8,10 @@ import type { ReliefFrame } from './ReliefFrame';
 import { colourOf, Strokes, type Drawn, type Vertex } from './Strokes';
 
 /** Half the road with its casing, as a share of the circuit's radius. */
-export const HALF_ROAD = 0.017;
-const HALF_LINE = HALF_ROAD * 0.5;
+export const HALF_ROAD = 0.021;
+const HALF_LINE = HALF_ROAD * 0.45;
+const HALF_LANE = HALF_ROAD * 0.2;
+const UP = new Vector3(0, 1, 0);
 const LIFT = 0.002;
 const GROUND_RADIUS = 1.7;
 const GRID_STEP = 100 * METRE;
@@ -82,13 +84,8 @@ function paintTimingLines(solid: Strokes, at: RoadPoint, { sectorLines }: Circui
 }
 
 /** Everything in the scene. It is small enough to build again when the flags change. */
-export function buildRelief(
-  circuit: Circuit,
-  frame: ReliefFrame,
-  flags: RoadFlags,
-  badges: readonly Vector3[][],
-): Drawn[] {
-  const { loop, length, pitLane } = circuit;
+export function buildRelief(circuit: Circuit, frame: ReliefFrame, flags: RoadFlags): Drawn[] {
+  const { loop, length, pits } = circuit;
   const at = roadPoints(circuit, frame);
   const alert = flags.neutralised && colourOf(palette[neutralisedTone[flags.neutralised]]);
   const [solid, glass, wires] = [new Strokes(), new Strokes(), new Strokes()];
@@ -118,20 +115,27 @@ export function buildRelief(
 
   glass.band(
     sections.map(({ top, wall }) => [
-      [top, wall, 0.42],
-      [onGround(top), wall, 0.06],
+      [top, wall, 0.6],
+      [onGround(top), wall, 0.1],
     ]),
   );
   sections.forEach(({ top, wall }, index) => {
     const before = sections[index - 1];
-    if (before) wires.add([onGround(before.top), wall, 0.35], [onGround(top), wall, 0.35]);
+    if (before) wires.add([onGround(before.top), wall, 0.5], [onGround(top), wall, 0.5]);
     if (index % RIB_EVERY === 0) wires.add([top, wall, 0.4], [onGround(top), wall, 0.1]);
   });
-  pitLane.slice(1).forEach((point, index) => {
-    if (circuit.pitLaneMeasured || index % 4 < 2)
-      wires.add([frame.place(pitLane[index]!), ASH], [frame.place(point), ASH]);
+  pits.lane.slice(1).forEach((point, index) => {
+    const ends = [frame.place(pits.lane[index]!), frame.place(point)] as const;
+    const aside = ends[1].clone().sub(ends[0]).cross(UP).setLength(HALF_LANE);
+    const isGap = !circuit.pitLaneMeasured && index % 4 > 1;
+    if (!isGap)
+      solid.band(
+        ends.map((end) => [
+          [end.clone().add(aside), ASH],
+          [end.clone().sub(aside), ASH],
+        ]),
+      );
   });
-  for (const post of badges) wires.add(...post.map((point): Vertex => [point, ASH, 0.5]));
 
   return [groundGrid(frame), solid.surface({ solid: true }), glass.surface({ solid: false }), wires.lines()];
 }
