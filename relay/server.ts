@@ -6,7 +6,6 @@ import { CIRCUIT_STORE_VERSION } from './circuit/CircuitAtlas';
 import { circuitRoutes } from './circuit/circuitRoutes';
 import { createApp } from './http/createApp';
 import { serveWebApp } from './http/webApp';
-import { interimCatalogue } from './interimCatalogue';
 import { LIMITS, type Limits } from './limits';
 import { createLiveRelay } from './live/liveRelay';
 import { Preparer } from './replay/Preparer';
@@ -15,6 +14,7 @@ import { ReplayLibrary } from './replay/ReplayLibrary';
 import { replayRoutes } from './replay/routes';
 import { SILENT, type Log } from './runtime/log';
 import { VERSION, WEB_APP_DIR } from './runtime/packageFiles';
+import { openSeasons } from './season/seasons';
 import { openSources, type SourceOptions, type Surroundings } from './sources';
 import { DiskCache } from './store/DiskCache';
 import { JsonStore } from './store/JsonStore';
@@ -41,19 +41,20 @@ export interface Relay {
 
 async function addRoutes(app: FastifyInstance, options: RelayOptions, surroundings: Surroundings): Promise<void> {
   const { limits, log, stop } = surroundings;
-  const { dataDir } = options;
+  const { dataDir, calendar } = options;
   const sources = await openSources(options, surroundings);
   const disk = new DiskCache(join(dataDir, 'sessions'), limits.cacheBytes, log);
   await disk.tidy();
 
   const { onAir, routes: liveRoutes } = createLiveRelay({ sources, dataDir, log });
-  const catalogue = interimCatalogue(sources);
+  const { catalogue, routes: seasonRoutes } = await openSeasons({ sources, onAir, dataDir, calendar, log });
   const preparer = new Preparer(limits, log, stop);
   const replays = new ReplayLibrary({ sources, catalogue, preparer, disk, limits, log });
   const radio = new RadioClips({ sources, catalogue, onAir, replays, disk });
   const circuits = new JsonStore(dataDir, 'circuits', CIRCUIT_STORE_VERSION, log);
 
   app.get('/healthz', async () => ({ status: 'ok', version: VERSION, demo: options.demo ?? false }));
+  app.register(seasonRoutes);
   app.register(replayRoutes, { replays, radio });
   app.register(circuitRoutes, { sources, catalogue, replays, store: circuits });
   app.register(liveRoutes);
