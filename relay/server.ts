@@ -7,6 +7,7 @@ import { circuitRoutes } from './circuit/circuitRoutes';
 import { createApp } from './http/createApp';
 import { serveWebApp } from './http/webApp';
 import { LIMITS, type Limits } from './limits';
+import type { LiveLimits } from './live/limits';
 import { createLiveRelay } from './live/liveRelay';
 import { Preparer } from './replay/Preparer';
 import { RadioClips } from './replay/RadioClips';
@@ -30,6 +31,7 @@ export interface RelayOptions extends SourceOptions {
   calendar?: string;
   webDir?: string;
   limits?: Partial<Limits>;
+  liveLimits?: Partial<LiveLimits>;
   log?: Log;
 }
 
@@ -46,8 +48,13 @@ async function addRoutes(app: FastifyInstance, options: RelayOptions, surroundin
   const disk = new DiskCache(join(dataDir, 'sessions'), limits.cacheBytes, log);
   await disk.tidy();
 
+<<<<<<< Updated upstream
   const { onAir, routes: liveRoutes } = createLiveRelay({ sources, dataDir, log });
   const { catalogue, routes: seasonRoutes } = await openSeasons({ sources, onAir, dataDir, calendar, log });
+=======
+  const { onAir, routes: liveRoutes } = createLiveRelay({ sources, dataDir, log, limits: options.liveLimits });
+  const catalogue = interimCatalogue(sources);
+>>>>>>> Stashed changes
   const preparer = new Preparer(limits, log, stop);
   const replays = new ReplayLibrary({ sources, catalogue, preparer, disk, limits, log });
   const radio = new RadioClips({ sources, catalogue, onAir, replays, disk });

@@ -1,6 +1,5 @@
 import {
   DefaultHttpClient,
-  HttpError,
   HttpTransportType,
   HubConnectionBuilder,
   JsonHubProtocol,
@@ -60,12 +59,9 @@ class NegotiationClient extends DefaultHttpClient {
     if (new URL(request.url ?? '').origin !== new URL(this.origin).origin) {
       throw new Error('The hub sent the relay to another host.');
     }
-    try {
-      return await super.send(request);
-    } catch (error) {
-      if (error instanceof HttpError) this.events.onRefusal(error.statusCode);
-      throw error;
-    }
+    const response = await super.send(request);
+    if (response.statusCode !== 200) this.events.onRefusal(response.statusCode);
+    return response;
   }
 }
 

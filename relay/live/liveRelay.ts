@@ -1,3 +1,4 @@
+import type { Socket } from 'node:net';
 import websocket from '@fastify/websocket';
 import type { FastifyPluginAsync } from 'fastify';
 import { signInRoutes } from '../../stand-in/signIn';
@@ -12,6 +13,9 @@ import { Channels } from './Channels';
 import { Gate } from './Gate';
 import { identityRoutes } from './identityRoutes';
 import { LIVE_LIMITS, MAX_HELLO_BYTES, type LiveLimits } from './limits';
+
+/** The WebSocket library lifts this limit from the sockets that it takes over. */
+const REFUSED_UPGRADE_MS = 1000;
 
 interface LiveOptions {
   sources: Sources;
@@ -38,8 +42,16 @@ export function createLiveRelay({ sources, dataDir, log, limits: overrides }: Li
       errorHandler: (_error, socket) => socket.terminate(),
       preClose: async () => gate.close(),
     });
+    // An upgrade that is refused, here or at any other path, is no longer the HTTP server's to close.
+    app.server.on('upgrade', (_request, socket: Socket) =>
+      socket.setTimeout(REFUSED_UPGRADE_MS, () => socket.destroy()),
+    );
     await app.register(identityRoutes, { dataDir, log });
-    await app.register(signInRoutes, { prefix: STAND_IN_SIGN_IN_PREFIX });
+    await app.register(async (page) => {
+      // Under the relay's usual `no-referrer`, a browser posts the page's form with no origin, which is refused.
+      page.addHook('onRequest', async (_request, reply) => void reply.header('referrer-policy', 'same-origin'));
+      await page.register(signInRoutes, { prefix: STAND_IN_SIGN_IN_PREFIX });
+    });
     app.addHook('onReady', async () => void channels.open('real'));
     app.addHook('onClose', async () => channels.close());
 
