@@ -1,12 +1,16 @@
 import { memo } from 'react';
-import { useTranslation } from 'react-i18next';
 import { useEntrants } from '../hooks/useEntrants';
 import { setPreferences } from '../store/usePreferencesStore';
 import { Picker } from './Picker';
 
+interface Props {
+  label: string;
+  value: string | null;
+  testID: string;
+}
+
 /** Sets the driver that every pane follows. */
-export const DriverPicker = memo(function DriverPicker({ value, testID }: { value: string | null; testID: string }) {
-  const { t } = useTranslation();
+export const DriverPicker = memo(function DriverPicker({ label, value, testID }: Props) {
   const options = useEntrants().map(({ number, fullName }) => ({
     value: number,
     label: `${number} · ${fullName}`,
@@ -14,7 +18,7 @@ export const DriverPicker = memo(function DriverPicker({ value, testID }: { valu
   }));
   return (
     <Picker
-      label={t('driver')}
+      label={label}
       options={options}
       value={value}
       onChange={(selectedDriver) => setPreferences({ selectedDriver })}

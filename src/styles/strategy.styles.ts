@@ -33,7 +33,7 @@ export const strategy = StyleSheet.create({
     justifyContent: 'space-between',
     paddingBottom: 2,
   },
-  lane: { height: BAR_HEIGHT + 16 },
+  lane: { height: BAR_HEIGHT + 19 },
   bar: {
     position: 'absolute',
     bottom: 0,
@@ -43,7 +43,7 @@ export const strategy = StyleSheet.create({
     borderRadius: radii.tag,
     borderWidth: 1,
   },
-  stopLabel: { position: 'absolute', top: 1, lineHeight: 14, textAlign: 'center' },
+  stopLabel: { position: 'absolute', bottom: BAR_HEIGHT, lineHeight: 14, textAlign: 'center' },
 
   tableRow: { ...bleed, flexDirection: 'row', alignItems: 'center', minHeight: 28 },
   ruled: { borderTopWidth: 1, borderTopColor: palette.rule },

@@ -10,8 +10,8 @@ export const telemetry = StyleSheet.create({
   page: { gap: space.sm, padding: space.sm },
   beside: { flexDirection: 'row' },
   stack: { gap: space.sm },
-  main: { flex: 5 },
-  side: { flex: 3 },
+  main: { flex: 3 },
+  side: { flex: 2 },
   controls: { ...row, justifyContent: 'space-between', gap: space.md, paddingLeft: space.xs },
   card: { paddingHorizontal: space.md, paddingVertical: space.sm },
 

@@ -17,6 +17,11 @@ describe('traces', () => {
     expect(outline('speed', samples)).toBe('M0,101L1,101M30,101L31,101');
   });
 
+  it('leave out the frozen speed that comes with no pedal readings', () => {
+    const samples = [0, 0, null, 0, 0].map((throttle, second) => sample(second, { speed: 0, throttle, brake: null }));
+    expect(outline('speed', samples)).toBe('M0,101L1,101M3,101L4,101');
+  });
+
   it('hold a gear until the next', () => {
     expect(outline('gear', [sample(0, { gear: 4 }), sample(1, { gear: 8 })])).toBe('M0,51L1,51L1,1');
   });

@@ -8,6 +8,9 @@ export const NO_READING = '–';
 const DRS_OPEN_FROM = 10;
 export const isDrsOpen = (drs: number): boolean => drs >= DRS_OPEN_FROM;
 
+/** While neither pedal has a reading, the feed only repeats the last speed, gear and revs that it had. */
+export const isStale = ({ throttle, brake }: CarSample): boolean => throttle === null && brake === null;
+
 export interface Channel {
   name: 'speed' | 'throttle' | 'brake' | 'gear' | 'rpm' | 'drs';
   read: (sample: CarSample) => number | null;
@@ -56,7 +59,7 @@ export function tracePaths(
   const y = heightScale(channel);
   const points: [number, number][] = [];
   samples.forEach((sample, index) => {
-    const value = channel.read(sample);
+    const value = isStale(sample) ? null : channel.read(sample);
     const silenceMs = sample.offsetMs - (samples[index - 1] ?? sample).offsetMs;
     if (silenceMs > SAMPLE_REACH_MS) points.push([NaN, NaN]);
     points.push([x(sample.offsetMs), value === null ? NaN : y(value)]);

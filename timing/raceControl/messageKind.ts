@@ -7,6 +7,7 @@ export type MessageKind =
   | 'clear'
   | 'yellow'
   | 'doubleYellow'
+  | 'slippery'
   | 'red'
   | 'blue'
   | 'chequered'
@@ -30,7 +31,7 @@ const BY_FLAG: Record<Flag, MessageKind> = {
 const BY_FORM: Partial<Record<StatementForm, MessageKind>> = {
   redFlag: 'red',
   yellow: 'yellow',
-  sectorSlippery: 'yellow',
+  sectorSlippery: 'slippery',
   trackClear: 'clear',
   virtualDeployed: 'virtualSafetyCar',
   virtualEnding: 'virtualSafetyCar',

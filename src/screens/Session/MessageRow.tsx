@@ -21,6 +21,7 @@ const LOOKS: Record<MessageKind, { tone: Tone; icon: GlyphName; filled?: boolean
   clear: { tone: 'personalBest', icon: 'checkmark' },
   yellow: { tone: 'caution', icon: 'flag', filled: true },
   doubleYellow: { tone: 'caution', icon: 'flag', filled: true },
+  slippery: { tone: 'caution', icon: 'warning' },
   red: { tone: 'stop', icon: 'flag', filled: true },
   blue: { tone: 'sky', icon: 'flag' },
   chequered: { tone: 'chalk', icon: 'flag', filled: true },

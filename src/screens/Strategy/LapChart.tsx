@@ -18,6 +18,8 @@ const PLACE_HEIGHT = 18;
 const MARGIN = { left: 22, right: 44, bottom: 20 };
 /** From the last lap to the code that shows the car's place now. */
 const LEAD_OUT = 14;
+/** Further behind than this, a car's line ends at its last lap, as if it had retired. */
+const MOST_LAPS_DOWN = 4;
 const BASELINE = 4;
 const LABEL = { fontFamily: mono.regular, fontSize: typeScale.caption, fill: palette.ash };
 
@@ -44,11 +46,9 @@ export const LapChart = memo(function LapChart({ width }: { width: number }) {
 
   const cars = order.map((driver, index) => {
     const chosen = driver.number === selected;
-    const out = retired.includes(driver.number);
-    const points = (positionsOf.get(driver.number) ?? []).map(({ lap, position }): [number, number] => [
-      x(lap),
-      y(position),
-    ]);
+    const laps = positionsOf.get(driver.number) ?? [];
+    const out = retired.includes(driver.number) || (laps.at(-1)?.lap ?? lastLap) < lastLap - MOST_LAPS_DOWN;
+    const points = laps.map(({ lap, position }): [number, number] => [x(lap), y(position)]);
     const end = out ? points.at(-1) : undefined;
     if (!out) points.push([right + LEAD_OUT, y(index + 1)]);
     const secondCar = entrants.find(({ teamColour }) => teamColour === driver.teamColour) !== driver;
@@ -84,7 +84,7 @@ export const LapChart = memo(function LapChart({ width }: { width: number }) {
 
   return (
     <StrategyCard name="positions" topic="timing" empty={lastLap === 0}>
-      <DriverPicker value={selected} testID="strategy-driver" />
+      <DriverPicker label={t('chart.highlight')} value={selected} testID="strategy-driver" />
       <View accessible role="img" aria-label={summary}>
         <Svg width={width} height={bottom + MARGIN.bottom}>
           <Path d={ticks.map((lap) => `M${x(lap)} 0V${bottom}`).join('')} stroke={palette.rule} />

@@ -8,6 +8,7 @@ import { strategy as styles } from '../../styles/strategy.styles';
 
 interface Props {
   name: 'stints' | 'stops' | 'positions' | 'laps' | 'sectors' | 'overtakes';
+  /** Explains an empty card. Lap positions and sectors can also come from other topics. */
   topic: SessionTopic;
   empty: boolean;
   /** Shown beside the title. */
@@ -20,9 +21,13 @@ export function StrategyCard({ name, topic, empty, total, children }: Props): Re
   const title = t(`title.${name}`);
   return (
     <Card testID={`strategy-${name}`} caption={total ? t('counted', { title, total }) : title} style={styles.card}>
-      <TopicGate topic={topic} compact>
-        {empty ? <NoticePanel compact title={t(`empty.${name}`)} /> : children}
-      </TopicGate>
+      {empty ? (
+        <TopicGate topic={topic} compact>
+          <NoticePanel compact title={t(`empty.${name}`)} />
+        </TopicGate>
+      ) : (
+        children
+      )}
     </Card>
   );
 }

@@ -11,7 +11,7 @@ import { OvertakesCard } from './OvertakesCard';
 import { PitStopsCard } from './PitStopsCard';
 import { StintTimeline } from './StintTimeline';
 
-const TWO_COLUMNS_FROM = 700;
+const TWO_COLUMNS_FROM = 660;
 
 export function StrategyScreen(): ReactElement {
   const racing = isRacing(useSessionSource().header.type);

@@ -10,7 +10,7 @@ import { Words } from '../../components/Words';
 import { useCarSample } from '../../hooks/useTelemetry';
 import { useWording } from '../../hooks/useWording';
 import { telemetry as styles } from '../../styles/telemetry.styles';
-import { isDrsOpen, NO_READING } from '../../utils/traces';
+import { isDrsOpen, isStale, NO_READING } from '../../utils/traces';
 
 const PERCENT = { style: 'percent' } as const;
 
@@ -19,6 +19,7 @@ export const DriverReadout = memo(function DriverReadout({ driver, hasDrs }: { d
   const wording = useWording();
   const sample = useCarSample(driver.number);
   const { throttle = null, brake = null, drs = null } = sample ?? {};
+  const tone = sample && !isStale(sample) ? 'chalk' : 'ash';
   const drsOpen = drs !== null && isDrsOpen(drs);
 
   return (
@@ -26,7 +27,7 @@ export const DriverReadout = memo(function DriverReadout({ driver, hasDrs }: { d
       <View style={styles.cells}>
         <View accessible style={styles.speed}>
           <TeamStripe colour={driver.teamColour} />
-          <Figure testID="telemetry-speed" size="hero" bold style={styles.speedFigure}>
+          <Figure testID="telemetry-speed" size="hero" tone={tone} bold style={styles.speedFigure}>
             {sample?.speed ?? NO_READING}
           </Figure>
           <Words tone="ash" style={styles.unit}>
@@ -37,6 +38,7 @@ export const DriverReadout = memo(function DriverReadout({ driver, hasDrs }: { d
           testID="telemetry-gear"
           ruled
           size="title"
+          tone={tone}
           caption={t('channel.gear')}
           value={sample ? String(sample.gear || t('neutral')) : NO_READING}
         />
@@ -44,6 +46,7 @@ export const DriverReadout = memo(function DriverReadout({ driver, hasDrs }: { d
           testID="telemetry-rpm"
           ruled
           size="title"
+          tone={tone}
           caption={t('channel.rpm')}
           value={sample ? String(sample.rpm) : NO_READING}
         />

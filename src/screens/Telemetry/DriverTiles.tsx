@@ -9,7 +9,7 @@ import { useCarSample } from '../../hooks/useTelemetry';
 import { useWidth } from '../../hooks/useWidth';
 import { setPreferences } from '../../store/usePreferencesStore';
 import { telemetry as styles } from '../../styles/telemetry.styles';
-import { isDrsOpen, NO_READING } from '../../utils/traces';
+import { isDrsOpen, isStale, NO_READING } from '../../utils/traces';
 
 const NARROWEST_TILE = 130;
 
@@ -25,7 +25,7 @@ function TileReadings({ car, labels }: ReadingsProps) {
   return (
     <View style={styles.readings}>
       <View style={styles.readingsLine}>
-        <Figure size="body" bold style={styles.tileSpeed}>
+        <Figure size="body" bold tone={sample && !isStale(sample) ? 'chalk' : 'ash'} style={styles.tileSpeed}>
           {sample?.speed ?? NO_READING}
         </Figure>
         <Figure tone="mist" style={styles.tileGear}>

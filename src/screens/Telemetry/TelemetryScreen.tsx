@@ -18,7 +18,7 @@ import { TraceChart } from './TraceChart';
 
 const WINDOWS_S = [60, 120] as const;
 const TILES_FROM = 600;
-const TILES_BESIDE_FROM = 720;
+const TILES_BESIDE_FROM = 640;
 
 function Dashboard(): ReactElement {
   const { t } = useTranslation('telemetry');
@@ -40,7 +40,7 @@ function Dashboard(): ReactElement {
       <View onLayout={onLayout} style={[styles.page, beside && styles.beside]}>
         <View style={[styles.stack, beside && styles.main]}>
           <View style={styles.controls}>
-            <DriverPicker value={driver.number} testID="telemetry-driver" />
+            <DriverPicker label={t('driver')} value={driver.number} testID="telemetry-driver" />
             <Segmented
               label={t('window.label')}
               options={WINDOWS_S.map((seconds) => ({
