@@ -48,13 +48,8 @@ async function addRoutes(app: FastifyInstance, options: RelayOptions, surroundin
   const disk = new DiskCache(join(dataDir, 'sessions'), limits.cacheBytes, log);
   await disk.tidy();
 
-<<<<<<< Updated upstream
-  const { onAir, routes: liveRoutes } = createLiveRelay({ sources, dataDir, log });
-  const { catalogue, routes: seasonRoutes } = await openSeasons({ sources, onAir, dataDir, calendar, log });
-=======
   const { onAir, routes: liveRoutes } = createLiveRelay({ sources, dataDir, log, limits: options.liveLimits });
-  const catalogue = interimCatalogue(sources);
->>>>>>> Stashed changes
+  const { catalogue, routes: seasonRoutes } = await openSeasons({ sources, onAir, dataDir, calendar, log });
   const preparer = new Preparer(limits, log, stop);
   const replays = new ReplayLibrary({ sources, catalogue, preparer, disk, limits, log });
   const radio = new RadioClips({ sources, catalogue, onAir, replays, disk });
