@@ -45,6 +45,8 @@ export default function CircuitRelief({ circuit, stage, traffic, flags }: Circui
       showBoundary(error);
     }
   };
+  // Browsers can take a context away. expo-gl reports it there only, and leaves it out of its types.
+  const webEvents: object = { onContextLost: () => director.detach() };
   const steer = (change: () => void) => {
     change();
     redraw();
@@ -73,6 +75,7 @@ export default function CircuitRelief({ circuit, stage, traffic, flags }: Circui
           <GLView
             style={StyleSheet.absoluteFill}
             onContextCreate={attach}
+            {...webEvents}
             onLayout={() => steer(() => director.invalidate())}
           />
           <ReliefCorners corners={circuit.corners} director={director} />
