@@ -10,6 +10,7 @@ import type raceControl from './raceControl/en.json';
 import type season from './season/en.json';
 import type session from './session/en.json';
 import type settings from './settings/en.json';
+import type standings from './standings/en.json';
 import type strategy from './strategy/en.json';
 import type telemetry from './telemetry/en.json';
 import type track from './track/en.json';
@@ -30,6 +31,7 @@ declare module 'i18next' {
       season: typeof season;
       session: typeof session;
       settings: typeof settings;
+      standings: typeof standings;
       strategy: typeof strategy;
       telemetry: typeof telemetry;
       track: typeof track;

@@ -9,6 +9,7 @@ const bareRow = (driver: Driver, position: number): Classified => ({
   driver,
   position,
   flagPosition: null,
+  penalised: false,
   laps: null,
   gap: '',
   retired: false,
@@ -71,25 +72,23 @@ function gapBehind(winnerGap: string, written: string): string {
   return seconds > 0 ? `+${seconds.toFixed(3)}` : '';
 }
 
-/** Puts `scorers` in the points places. Those who lost such a place follow unranked, then the rest as they finished. */
+/** Puts `scorers` in the points places. The others follow in the order in which they took the flag. */
 export function withPointsPlaces(flagRows: readonly Classified[], scorers: readonly Driver[]): Classified[] {
-  const rowFor = (driver: Driver): Classified | undefined =>
-    flagRows.find((row) => row.driver.number === driver.number);
-  const winnerGap = (scorers[0] && rowFor(scorers[0])?.gap) ?? '';
+  const inPoints = scorers.map(
+    (driver, place) => flagRows.find((row) => row.driver.number === driver.number) ?? bareRow(driver, place + 1),
+  );
+  const winnerGap = inPoints[0]?.gap ?? '';
   const moved = (row: Classified, position: number | null): Classified => {
+    const penalised = (row.position ?? 0) < (position ?? scorers.length + 1);
+    const flagPosition = position === row.position ? null : row.position;
     // A penalised driver's time at the flag is no longer their result.
-    const penalised = position === null || position > (row.position ?? 0);
-    const gapNow = penalised ? '' : gapBehind(winnerGap, row.gap);
-    return { ...row, position, gap: gapNow, flagPosition: position === row.position ? null : row.position };
+    return { ...row, position, flagPosition, penalised, gap: penalised ? '' : gapBehind(winnerGap, row.gap) };
   };
 
-  const inPoints = scorers.map((driver, place) => moved(rowFor(driver) ?? bareRow(driver, place + 1), place + 1));
-  const others = flagRows.filter((row) => !scorers.some(({ number }) => number === row.driver.number));
-  const lostPoints = others.filter((row) => (row.position ?? 0) <= scorers.length);
-  const rest = others.slice(lostPoints.length);
+  const others = flagRows.filter((row) => !inPoints.includes(row));
+  const someoneFell = others.some((row) => (row.position ?? 0) <= scorers.length);
   return [
-    ...inPoints,
-    ...lostPoints.map((row) => moved(row, null)),
-    ...rest.map((row, place) => ({ ...moved(row, scorers.length + place + 1), flagPosition: null })),
+    ...inPoints.map((row, place) => moved(row, place + 1)),
+    ...others.map((row) => moved(row, someoneFell ? null : row.position)),
   ];
 }

@@ -4,10 +4,12 @@ import { failureSchema } from '../model/failure';
 
 const classifiedSchema = z.object({
   driver: driverSchema,
-  /** Null for a driver who lost a points place after the flag: the feed never says where they fell to. */
+  /** Null outside the points once a penalty has put someone there: the feed never says how far they fell. */
   position: z.number().nullable(),
-  /** The place at the flag, where a penalty changed it. */
+  /** The place at the flag, where it is not `position`. */
   flagPosition: z.number().nullable(),
+  /** Lost a place in the points after the flag. */
+  penalised: z.boolean(),
   laps: z.number().nullable(),
   /** `+1.234`, `+1 LAP`, or empty. */
   gap: z.string(),
@@ -81,6 +83,7 @@ const stageSchema = z.object({
   sessionKey: z.number(),
   meetingKey: z.number(),
   meetingName: z.string(),
+  circuitName: z.string(),
   round: z.number().nullable(),
   type: sessionTypeSchema,
   /** `provisional` is the feed's figures at the flag; `summed` is our own sum of classifications. */

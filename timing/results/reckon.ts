@@ -84,6 +84,7 @@ class Reckoner {
       sessionKey: session.key,
       meetingKey: session.meetingKey,
       meetingName: session.meetingName,
+      circuitName: session.circuitName,
       round,
       type: session.type,
       basis: settled ? 'settled' : predicted ? 'provisional' : 'summed',
