@@ -1,0 +1,31 @@
+import { useState, type ReactElement, type ReactNode } from 'react';
+import { RefreshControl, ScrollView } from 'react-native';
+import { useWidth } from '../hooks/useWidth';
+import { season, TWO_COLUMNS_FROM } from '../styles/season.styles';
+import { palette } from '../styles/tokens';
+
+interface Props {
+  testID: string;
+  onRefresh: () => Promise<unknown>;
+  children: (page: { wide: boolean; refreshing: boolean; refresh: () => void }) => ReactNode;
+}
+
+/** A scrolling page that is pulled to refresh, and tells its content whether two columns fit. */
+export function RefreshablePage({ testID, onRefresh, children }: Props): ReactElement {
+  const [width, onLayout] = useWidth();
+  const [refreshing, setRefreshing] = useState(false);
+  const refresh = (): void => {
+    setRefreshing(true);
+    void onRefresh().finally(() => setRefreshing(false));
+  };
+  return (
+    <ScrollView
+      testID={testID}
+      onLayout={onLayout}
+      contentContainerStyle={season.page}
+      refreshControl={<RefreshControl refreshing={refreshing} onRefresh={refresh} tintColor={palette.lime} />}
+    >
+      {width > 0 && children({ wide: width >= TWO_COLUMNS_FROM, refreshing, refresh })}
+    </ScrollView>
+  );
+}

@@ -1,0 +1,99 @@
+import type { ReactElement } from 'react';
+import { useTranslation } from 'react-i18next';
+import { View } from 'react-native';
+import { isQualifying, isRacing, type SessionType } from '../../../timing/model/calendar';
+import type { Classified } from '../../../timing/results/model';
+import { ColumnCaptions } from '../../components/ColumnCaptions';
+import { EntrantLine } from '../../components/EntrantLine';
+import { Figure } from '../../components/Figure';
+import { useWording } from '../../hooks/useWording';
+import { table } from '../../styles/standings.styles';
+import { formatLapTime } from '../../utils/lapTime';
+
+const PARTS = [0, 1, 2];
+
+function PartTimes({ row, rows }: { row: Classified; rows: Classified[] }): ReactElement {
+  const { t } = useTranslation('grandPrix');
+  return (
+    <View style={table.parts}>
+      {PARTS.map((part) => {
+        const timeMs = row.partBests[part] ?? null;
+        const best = timeMs !== null && rows.every((other) => (other.partBests[part] ?? Infinity) >= timeMs);
+        return (
+          <Figure key={part} testID={`part-${part + 1}`} size="caption" tone="ash" style={table.partCell}>
+            {timeMs !== null && `${t('part', { number: part + 1 })} `}
+            <Figure size="caption" bold={best} tone={best ? 'sessionBest' : 'chalk'}>
+              {formatLapTime(timeMs)}
+            </Figure>
+          </Figure>
+        );
+      })}
+    </View>
+  );
+}
+
+export function ClassificationTable({ rows, type }: { rows: Classified[]; type: SessionType }): ReactElement {
+  const { t } = useTranslation('grandPrix');
+  const wording = useWording();
+  const racing = isRacing(type);
+  const inParts = isQualifying(type) && rows.some(({ partBests }) => partBests.some(Boolean));
+
+  function detail({ driver, laps, flagPosition }: Classified): string {
+    const atFlag = flagPosition && t('atFlag', { place: wording.ordinal(flagPosition) });
+    return [driver.teamName, laps !== null && !inParts && t('laps', { count: laps }), atFlag].filter(Boolean).join(' · ');
+  }
+  function outcome(row: Classified): string {
+    if (row.penalised) return t('penalised');
+    if (row.retired) return t('retired');
+    return row.position === 1 ? t('winner') : wording.gap(row.gap);
+  }
+  // In qualifying, what counts is the time in the last part that the driver set one in.
+  const timeOf = (row: Classified): string =>
+    formatLapTime(row.partBests.findLast(Boolean) ?? row.bestLap) || t('noTime');
+
+  return (
+    <View testID="classification" style={table.rows}>
+      <ColumnCaptions
+        lead={t('columns.driver')}
+        columns={
+          racing
+            ? [
+                [t('columns.gap'), table.wideCell],
+                [t('columns.points'), table.narrowCell],
+              ]
+            : [[t('columns.time'), table.wideCell]]
+        }
+      />
+      {rows.map((row) => (
+        <View key={row.driver.number} accessible testID={`classified-${row.driver.number}`} style={table.plate}>
+          <EntrantLine rank={row.position} colour={row.driver.teamColour} name={row.driver.fullName} detail={detail(row)}>
+            {racing ? (
+              <>
+                <Figure testID="outcome" tone={row.retired || row.penalised ? 'ash' : 'chalk'} style={table.wideCell}>
+                  {outcome(row)}
+                </Figure>
+                <Figure
+                  testID="points"
+                  bold
+                  style={table.narrowCell}
+                >
+                  {row.points ? wording.number(row.points) : ''}
+                </Figure>
+              </>
+            ) : (
+              <View>
+                <Figure testID="time" bold style={table.wideCell}>
+                  {timeOf(row)}
+                </Figure>
+                <Figure size="caption" tone="ash" style={table.wideCell}>
+                  {row.gap}
+                </Figure>
+              </View>
+            )}
+          </EntrantLine>
+          {inParts && <PartTimes row={row} rows={rows} />}
+        </View>
+      ))}
+    </View>
+  );
+}

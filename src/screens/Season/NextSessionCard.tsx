@@ -1,0 +1,98 @@
+import type { ReactElement } from 'react';
+import { useTranslation } from 'react-i18next';
+import type { Season, SeasonId } from '../../../timing/model/calendar';
+import { ActionButton } from '../../components/ActionButton';
+import { Card } from '../../components/Card';
+import { Figure } from '../../components/Figure';
+import { OnAirMark } from '../../components/OnAirMark';
+import { Touch } from '../../components/Touch';
+import { Words } from '../../components/Words';
+import { useSeason } from '../../hooks/useSeason';
+import { useWallClock } from '../../hooks/useWallClock';
+import { useWatch } from '../../hooks/useWatch';
+import { useWording } from '../../hooks/useWording';
+import { season as styles } from '../../styles/season.styles';
+import { formatCountdown, meetingDays, nextUp, SESSION_TIME, type NextUp } from '../../utils/calendarDays';
+
+const LAST_HOUR_MS = 3_600_000;
+
+function StartsIn({ next: { meeting, session, startMs }, nowMs }: { next: NextUp; nowMs: number }): ReactElement {
+  const { t } = useTranslation('season');
+  const wording = useWording();
+  const leftMs = startMs - nowMs;
+  return (
+    <>
+      <Words size="caption" tone="ash" caps bold>
+        {t('next.caption')}
+      </Words>
+      <Words size="heading" bold style={styles.centred}>
+        {wording.meetingName(meeting.name)}
+      </Words>
+      {leftMs > 0 ? (
+        <Figure role="timer" testID="countdown" size="hero" bold tone={leftMs < LAST_HOUR_MS ? 'sky' : 'chalk'}>
+          {formatCountdown(leftMs)}
+        </Figure>
+      ) : (
+        <Words size="title" tone="sky" bold style={styles.centred}>
+          {session ? t('next.due') : t('next.thisWeekend')}
+        </Words>
+      )}
+      <Words tone="mist" style={styles.centred}>
+        {session
+          ? `${wording.sessionName(session.name)} · ${wording.date(session.start, SESSION_TIME)}`
+          : t('next.unconfirmed', { days: meetingDays(meeting, wording) })}
+      </Words>
+    </>
+  );
+}
+
+interface Props {
+  year: SeasonId;
+  season: Season;
+  onMeeting: (meetingKey: number) => void;
+}
+
+/** The session on air, or else the countdown to the next. */
+export function NextSessionCard({ year, season: { meetings, onAir }, onMeeting }: Props): ReactElement | null {
+  const { t } = useTranslation('season');
+  const wording = useWording();
+  const watch = useWatch();
+  const nowMs = useWallClock();
+  const ownNext = nextUp(meetings, nowMs);
+  // Once this year's last race is run, the next session is next year's.
+  const following = useSeason(!ownNext && year === new Date(nowMs).getFullYear() ? year + 1 : null);
+  const next = ownNext ?? nextUp(following.data?.meetings ?? [], nowMs);
+
+  // The demo's race starts whenever someone follows it.
+  const follow = (year === 'demo' || onAir) && (
+    <ActionButton
+      testID="follow-live"
+      accent="lime"
+      icon="radio-outline"
+      label={year === 'demo' ? t('next.followDemo') : t('next.follow')}
+      onPress={() => watch(year === 'demo' ? { mode: 'live', year } : { mode: 'live' })}
+      style={styles.nextAction}
+    />
+  );
+  if (onAir && year !== 'demo') {
+    return (
+      <Card testID="on-air" style={styles.nextCard}>
+        <OnAirMark />
+        <Words size="heading" bold style={styles.centred}>
+          {wording.meetingName(onAir.meetingName)}
+        </Words>
+        <Words tone="mist">{wording.sessionName(onAir.name)}</Words>
+        {follow}
+      </Card>
+    );
+  }
+  if (!next) return follow || null;
+  return (
+    <Card testID="next-session">
+      <Touch disabled={!ownNext} onPress={() => onMeeting(next.meeting.key)} style={styles.nextCard}>
+        <StartsIn next={next} nowMs={nowMs} />
+      </Touch>
+      {follow}
+    </Card>
+  );
+}

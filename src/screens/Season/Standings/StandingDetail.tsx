@@ -1,0 +1,102 @@
+import type { ReactElement } from 'react';
+import { useTranslation } from 'react-i18next';
+import { View } from 'react-native';
+import type { History, Outing, Stage } from '../../../../timing/results/model';
+import { sum } from '../../../../timing/results/points';
+import { driverShares, outingsOf, type Standing } from '../../../../timing/results/standings';
+import { ShareBar } from '../../../components/EntrantLine';
+import { Figure } from '../../../components/Figure';
+import { Words } from '../../../components/Words';
+import { useWording } from '../../../hooks/useWording';
+import { season } from '../../../styles/season.styles';
+import { table } from '../../../styles/standings.styles';
+import { useStandingsWording } from './useStandingsWording';
+
+interface Props {
+  row: Standing;
+  stages: Stage[];
+  drivers: History['drivers'];
+}
+
+function DriverShares({ row, stages, drivers }: Props): ReactElement {
+  const { t } = useTranslation('standings');
+  const wording = useWording();
+  const shares = driverShares(stages, row.id).map(({ driverId, points }) => ({
+    name: drivers[driverId]?.fullName ?? driverId,
+    points,
+  }));
+  const unexplained = row.points - sum(shares.map(({ points }) => points));
+  if (unexplained > 0) shares.push({ name: t('detail.unread'), points: unexplained });
+  const total = sum(shares.map(({ points }) => points)) || 1;
+
+  return (
+    <View testID="driver-shares" style={season.tightStack}>
+      <Words role="heading" size="caption" tone="ash" caps bold>
+        {t('detail.shares')}
+      </Words>
+      {shares.map(({ name, points }) => (
+        <View key={name} accessible style={table.outing}>
+          <View style={season.grow}>
+            <Words>{name}</Words>
+            <ShareBar share={points / total} colour={row.teamColour} />
+          </View>
+          <Figure size="caption" tone="mist" style={table.cell}>
+            {wording.number(points / total, { style: 'percent' })}
+          </Figure>
+          <Figure bold style={table.cell}>
+            {wording.number(points)}
+          </Figure>
+        </View>
+      ))}
+    </View>
+  );
+}
+
+function StageResult({ row, stage }: { row: Standing; stage: Stage }): ReactElement {
+  const { t } = useTranslation('standings');
+  const wording = useWording();
+  const words = useStandingsWording();
+  const outings = outingsOf(stage, row.kind, row.id).sort((a, b) => (a.position ?? 999) - (b.position ?? 999));
+
+  function finish({ position, points, retired }: Outing): string {
+    if (retired && !points) return t('detail.retired');
+    if (position !== null) return wording.ordinal(position);
+    return points === 0 ? t('detail.noPoints') : t('detail.unknown');
+  }
+  const finishes = outings.map((outing) => (row.kind === 'driver' ? finish(outing) : `${outing.driverId} ${finish(outing)}`));
+  const absent = stage.outings.length > 0 ? t('detail.absent') : t('detail.unknown');
+  const total = stage.after[row.kind].find(({ id }) => id === row.id)?.points ?? 0;
+
+  return (
+    <View accessible testID={`outing-${stage.sessionKey}`} style={table.outing}>
+      <View style={season.grow}>
+        <Words size="caption" tone="ash">
+          {words.short(stage)}
+        </Words>
+        <Words bold={outings.some(({ position }) => position === 1)}>{finishes.join(' · ') || absent}</Words>
+      </View>
+      <Figure size="caption" tone="sky" style={table.narrowCell}>
+        {words.signed(sum(outings.map(({ points }) => points ?? 0)))}
+      </Figure>
+      <Figure bold style={table.cell}>
+        {wording.number(total)}
+      </Figure>
+    </View>
+  );
+}
+
+/** What opens under a row: its season so far, latest first. */
+export function StandingDetail({ row, stages, drivers }: Props): ReactElement {
+  const { t } = useTranslation('standings');
+  return (
+    <View testID="standing-detail" style={table.detail}>
+      {row.kind === 'constructor' && <DriverShares row={row} stages={stages} drivers={drivers} />}
+      <View>
+        <Words role="heading" size="caption" tone="ash" caps bold>
+          {t('detail.rounds')}
+        </Words>
+        {stages.map((stage) => <StageResult key={stage.sessionKey} row={row} stage={stage} />).reverse()}
+      </View>
+    </View>
+  );
+}

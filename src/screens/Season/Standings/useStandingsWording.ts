@@ -1,0 +1,49 @@
+import { useTranslation } from 'react-i18next';
+import type { Stage } from '../../../../timing/results/model';
+import type { Standing } from '../../../../timing/results/standings';
+import { useWording } from '../../../hooks/useWording';
+
+type Named = Pick<Stage, 'meetingName' | 'type'>;
+type Spoken = Pick<Standing, 'name' | 'position' | 'ranked' | 'points' | 'movement' | 'gained'>;
+
+export interface StandingsWording {
+  /** `Miami Grand Prix`, or its Sprint. */
+  event(stage: Named): string;
+  after(stage: Named): string;
+  /** `R6 · Miami · Sprint`. */
+  short(stage: Stage): string;
+  /** `+12`, `−3`; empty for none. */
+  signed(points: number | null): string;
+  /** A row as a screen reader says it. */
+  sentence(row: Spoken, more?: string[]): string;
+}
+
+export function useStandingsWording(): StandingsWording {
+  const { t } = useTranslation('standings');
+  const wording = useWording();
+  const points = (count: number): string => t('points', { count, value: wording.number(count) });
+  return {
+    event({ meetingName, type }) {
+      const meeting = wording.meetingName(meetingName);
+      return type === 'sprint' ? t('sprintOf', { meeting }) : meeting;
+    },
+    after: ({ meetingName, type }) =>
+      t(type === 'sprint' ? 'afterSprint' : 'afterRace', { meeting: wording.meetingName(meetingName) }),
+    short: ({ round, circuitName, type }) =>
+      [round && t('roundShort', { round }), circuitName, type === 'sprint' && wording.sessionName('Sprint')]
+        .filter(Boolean)
+        .join(' · '),
+    signed: (value) => (value ? `${value > 0 ? '+' : '−'}${wording.number(Math.abs(value))}` : ''),
+    sentence: ({ name, position, ranked, movement, gained, ...row }, more = []) =>
+      [
+        ranked ? wording.ordinal(position) : t('spoken.unranked'),
+        name,
+        points(row.points),
+        movement && t(movement > 0 ? 'spoken.up' : 'spoken.down', { count: Math.abs(movement) }),
+        gained && t('spoken.gained', { points: points(gained) }),
+        ...more,
+      ]
+        .filter(Boolean)
+        .join(', '),
+  };
+}

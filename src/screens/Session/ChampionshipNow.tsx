@@ -1,0 +1,89 @@
+import { useState, type ReactElement } from 'react';
+import { useTranslation } from 'react-i18next';
+import { ScrollView, View } from 'react-native';
+import { asItStands } from '../../../timing/results/asItStands';
+import type { StandingKind } from '../../../timing/results/model';
+import { ColumnCaptions } from '../../components/ColumnCaptions';
+import { UnderlineTabs } from '../../components/common/UnderlineTabs';
+import { EntrantLine } from '../../components/EntrantLine';
+import { Figure } from '../../components/Figure';
+import { NoticePanel } from '../../components/NoticePanel';
+import { Remark } from '../../components/Remark';
+import { TopicGate } from '../../components/TopicGate';
+import { useSessionFrame } from '../../hooks/useSessionFrame';
+import { useWording } from '../../hooks/useWording';
+import { table } from '../../styles/standings.styles';
+import { useStandingsWording } from '../Season/Standings/useStandingsWording';
+
+const KINDS = ['driver', 'constructor'] as const;
+
+function Tables(): ReactElement {
+  const { t } = useTranslation(['standings', 'season']);
+  const wording = useWording();
+  const words = useStandingsWording();
+  const championship = useSessionFrame((state) => state.championship);
+  const drivers = useSessionFrame((state) => state.drivers);
+  const [kind, setKind] = useState<StandingKind>('driver');
+  if (!championship) return <NoticePanel icon="trophy-outline" title={t('now.notYet')} />;
+
+  const rows = asItStands(championship, drivers, kind);
+  return (
+    <>
+      <UnderlineTabs
+        label={t('season:sections.label')}
+        options={KINDS.map((value) => ({ value, label: t(`season:sections.${value}`), testID: `now-${value}` }))}
+        value={kind}
+        onChange={setKind}
+      />
+      <ScrollView testID="championship-now" tabIndex={0} contentContainerStyle={table.pane}>
+        <Remark icon="flag-outline" text={t('now.remark')} />
+        <View style={table.rows}>
+          <ColumnCaptions
+            lead={t(`columns.${kind}`)}
+            columns={[
+              [t('now.today'), table.narrowCell],
+              [t('columns.points'), table.cell],
+            ]}
+          />
+          {rows.map((row) => {
+            const name = row.name ?? t('now.absentCar', { number: row.id });
+            return (
+              <View
+                key={row.id}
+                accessible
+                role="group"
+                aria-label={words.sentence({ ...row, name })}
+                testID={`now-row-${row.id}`}
+                style={table.plate}
+              >
+                <EntrantLine
+                  rank={row.ranked ? row.position : null}
+                  movement={row.movement}
+                  colour={row.teamColour}
+                  name={name}
+                  share={row.points / (rows[0]?.points || 1)}
+                >
+                  <Figure testID="gained" size="caption" tone="sky" style={table.narrowCell}>
+                    {words.signed(row.gained)}
+                  </Figure>
+                  <Figure testID="points" size="heading" bold style={table.cell}>
+                    {wording.number(row.points)}
+                  </Figure>
+                </EntrantLine>
+              </View>
+            );
+          })}
+        </View>
+      </ScrollView>
+    </>
+  );
+}
+
+/** The championship if the race or sprint ended at the playhead. */
+export function ChampionshipNow(): ReactElement {
+  return (
+    <TopicGate topic="championship">
+      <Tables />
+    </TopicGate>
+  );
+}

@@ -1,0 +1,33 @@
+import { StyleSheet } from 'react-native';
+import { palette, radii, space } from './tokens';
+
+const row = { flexDirection: 'row', alignItems: 'center', gap: space.sm } as const;
+
+/** Shared by the standings, classifications and the championship as it stands. */
+export const table = StyleSheet.create({
+  rows: { gap: 3 },
+  plate: { borderRadius: radii.row, backgroundColor: palette.panel, overflow: 'hidden' },
+  opened: { backgroundColor: palette.lifted },
+  line: { ...row, minHeight: 48, paddingHorizontal: space.sm, paddingVertical: 6 },
+  captions: { ...row, paddingHorizontal: space.sm },
+  place: { alignItems: 'center', minWidth: 28 },
+  names: { flex: 1 },
+  movement: { flexDirection: 'row', alignItems: 'center', height: 16 },
+  narrowCell: { minWidth: 36, textAlign: 'right' },
+  cell: { minWidth: 44, textAlign: 'right' },
+  wideCell: { minWidth: 80, textAlign: 'right' },
+  partCell: { flex: 1, textAlign: 'right' },
+  parts: { ...row, paddingHorizontal: space.sm, paddingBottom: 6 },
+  barTrack: { height: 3, marginTop: space.xs, borderRadius: 2, backgroundColor: palette.night },
+  bar: { height: 3, borderRadius: 2 },
+  cutLine: { ...row, paddingVertical: space.xs },
+  cutRule: { flex: 1, minWidth: space.md, height: 1, backgroundColor: palette.ash },
+  detail: { gap: space.md, padding: space.md, borderTopWidth: 1, borderTopColor: palette.rule },
+  outing: { ...row, paddingVertical: space.xs },
+  tag: { ...row, gap: space.xs, flexShrink: 1 },
+  chip: { justifyContent: 'center', borderRadius: radii.button },
+  chipFace: { ...row, padding: 6, borderRadius: radii.button, borderWidth: 1, borderColor: palette.rule },
+  chipOn: { borderColor: palette.sky, backgroundColor: palette.lifted },
+  chips: { flexDirection: 'row', flexWrap: 'wrap', columnGap: 6 },
+  pane: { gap: space.sm, padding: space.sm },
+});
