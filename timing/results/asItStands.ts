@@ -4,8 +4,10 @@ import type { StandingKind } from './model';
 import { teamNamed } from './Roster';
 import type { Standing } from './standings';
 
-export interface PredictedStanding
-  extends Pick<Standing, 'position' | 'ranked' | 'points' | 'movement' | 'gained' | 'teamColour'> {
+export interface PredictedStanding extends Pick<
+  Standing,
+  'position' | 'ranked' | 'points' | 'movement' | 'gained' | 'teamColour'
+> {
   /** A car number, or a team's entrant name. */
   id: string;
   /** Null for a driver who is not in this session, of whom the feed gives only the number. */

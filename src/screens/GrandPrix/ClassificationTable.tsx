@@ -40,7 +40,9 @@ export function ClassificationTable({ rows, type }: { rows: Classified[]; type: 
 
   function detail({ driver, laps, flagPosition }: Classified): string {
     const atFlag = flagPosition && t('atFlag', { place: wording.ordinal(flagPosition) });
-    return [driver.teamName, laps !== null && !inParts && t('laps', { count: laps }), atFlag].filter(Boolean).join(' · ');
+    return [driver.teamName, laps !== null && !inParts && t('laps', { count: laps }), atFlag]
+      .filter(Boolean)
+      .join(' · ');
   }
   function outcome(row: Classified): string {
     if (row.penalised) return t('penalised');
@@ -66,17 +68,18 @@ export function ClassificationTable({ rows, type }: { rows: Classified[]; type: 
       />
       {rows.map((row) => (
         <View key={row.driver.number} accessible testID={`classified-${row.driver.number}`} style={table.plate}>
-          <EntrantLine rank={row.position} colour={row.driver.teamColour} name={row.driver.fullName} detail={detail(row)}>
+          <EntrantLine
+            rank={row.position}
+            colour={row.driver.teamColour}
+            name={row.driver.fullName}
+            detail={detail(row)}
+          >
             {racing ? (
               <>
                 <Figure testID="outcome" tone={row.retired || row.penalised ? 'ash' : 'chalk'} style={table.wideCell}>
                   {outcome(row)}
                 </Figure>
-                <Figure
-                  testID="points"
-                  bold
-                  style={table.narrowCell}
-                >
+                <Figure testID="points" bold style={table.narrowCell}>
                   {row.points ? wording.number(row.points) : ''}
                 </Figure>
               </>

@@ -46,7 +46,12 @@ export function LeadersCard({ query: { data, lastYear }, onOpen, onYear }: Props
               {standingsAfter(data.history, data.history.stages.length - 1, 'driver')
                 .slice(0, 3)
                 .map(({ id, position, points }) => (
-                  <FigureCell key={id} ruled={position > 1} caption={`${position} · ${id}`} value={wording.number(points)} />
+                  <FigureCell
+                    key={id}
+                    ruled={position > 1}
+                    caption={`${position} · ${id}`}
+                    value={wording.number(points)}
+                  />
                 ))}
             </View>
           </Touch>

@@ -63,7 +63,14 @@ export function PointsChart({ rows, kind, stages }: Props): ReactElement {
             {columns
               .filter((column) => (lastX - column.x) % tickEvery === 0)
               .map((column) => (
-                <Text {...LETTERING} key={column.x} x={x(column.x)} y={height - 6} textAnchor="middle" fill={palette.ash}>
+                <Text
+                  {...LETTERING}
+                  key={column.x}
+                  x={x(column.x)}
+                  y={height - 6}
+                  textAnchor="middle"
+                  fill={palette.ash}
+                >
                   {column.label}
                 </Text>
               ))}

@@ -63,7 +63,9 @@ function StageResult({ row, stage }: { row: Standing; stage: Stage }): ReactElem
     if (position !== null) return wording.ordinal(position);
     return points === 0 ? t('detail.noPoints') : t('detail.unknown');
   }
-  const finishes = outings.map((outing) => (row.kind === 'driver' ? finish(outing) : `${outing.driverId} ${finish(outing)}`));
+  const finishes = outings.map((outing) =>
+    row.kind === 'driver' ? finish(outing) : `${outing.driverId} ${finish(outing)}`,
+  );
   const absent = stage.outings.length > 0 ? t('detail.absent') : t('detail.unknown');
   const total = stage.after[row.kind].find(({ id }) => id === row.id)?.points ?? 0;
 

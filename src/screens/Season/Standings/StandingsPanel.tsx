@@ -63,7 +63,9 @@ export function StandingsPanel({ query: { data, failure, refresh, lastYear }, ki
     const code = failure ?? data?.failure?.code;
     if (code) return <FailureNotice compact code={code} accent="lime" onRetry={refresh} />;
     if (!data) return <NoticePanel busy compact title={t('loading')} />;
-    return <NoticePanel testID="no-standings" icon="trophy-outline" title={t('none.title')} message={t('none.advice')} />;
+    return (
+      <NoticePanel testID="no-standings" icon="trophy-outline" title={t('none.title')} message={t('none.advice')} />
+    );
   }
 
   return (

@@ -17,7 +17,10 @@ export function chartColumns(stages: readonly Stage[], kind: StandingKind): Char
   }));
   const opening = stages[0]?.beforeRound?.[kind];
   if (!columns[0] || !opening) return columns;
-  return [{ x: columns[0].x - 1, label: '', points: new Map(opening.map(({ id, points }) => [id, points])) }, ...columns];
+  return [
+    { x: columns[0].x - 1, label: '', points: new Map(opening.map(({ id, points }) => [id, points])) },
+    ...columns,
+  ];
 }
 
 /** Moves labels, given top first, apart until each has `gap` to itself and none is below `bottom`. */
