@@ -20,6 +20,9 @@ import { StandingsPanel } from './Standings/StandingsPanel';
 
 type Section = 'calendar' | StandingKind;
 
+const TABLES: Section[] = ['driver', 'constructor'];
+const SECTIONS: Section[] = ['calendar', ...TABLES];
+
 interface Props {
   year: SeasonId;
   onYear: (year: SeasonId) => void;
@@ -60,13 +63,13 @@ function SeasonPage({ year, onYear, onMeeting }: Props): ReactElement {
                   {meetings}
                 </View>
                 <View style={styles.column}>
-                  {tabs(['driver', 'constructor'], kind)}
+                  {tabs(TABLES, kind)}
                   {tables}
                 </View>
               </View>
             ) : (
               <>
-                {tabs(['calendar', 'driver', 'constructor'], section)}
+                {tabs(SECTIONS, section)}
                 {section === 'calendar' ? (
                   <>
                     {next}

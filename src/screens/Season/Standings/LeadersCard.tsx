@@ -27,10 +27,12 @@ export function LeadersCard({ query: { data, lastYear }, onOpen, onYear }: Props
   const words = useStandingsWording();
   const hideResults = usePreferencesStore((preferences) => preferences.hideResults);
   const stage = data?.history.stages.at(-1);
+  const leaders =
+    data && stage ? standingsAfter(data.history, data.history.stages.length - 1, 'driver').slice(0, 3) : [];
 
   return (
     <>
-      {data && stage?.complete && !hideResults && (
+      {stage?.complete && !hideResults && (
         <Card testID="leaders" style={styles.flushCard}>
           <Touch onPress={onOpen} style={styles.cardBody}>
             <View style={styles.row}>
@@ -43,16 +45,14 @@ export function LeadersCard({ query: { data, lastYear }, onOpen, onYear }: Props
               <Glyph name="chevron-forward" tone="lime" />
             </View>
             <View style={styles.cells}>
-              {standingsAfter(data.history, data.history.stages.length - 1, 'driver')
-                .slice(0, 3)
-                .map(({ id, position, points }) => (
-                  <FigureCell
-                    key={id}
-                    ruled={position > 1}
-                    caption={`${position} · ${id}`}
-                    value={wording.number(points)}
-                  />
-                ))}
+              {leaders.map(({ id, position, points }) => (
+                <FigureCell
+                  key={id}
+                  ruled={position > 1}
+                  caption={`${position} · ${id}`}
+                  value={wording.number(points)}
+                />
+              ))}
             </View>
           </Touch>
         </Card>

@@ -12,6 +12,8 @@ import { season } from '../../../styles/season.styles';
 import { table } from '../../../styles/standings.styles';
 import { useStandingsWording } from './useStandingsWording';
 
+const PERCENT = { style: 'percent' } as const;
+
 interface Props {
   row: Standing;
   stages: Stage[];
@@ -41,7 +43,7 @@ function DriverShares({ row, stages, drivers }: Props): ReactElement {
             <ShareBar share={points / total} colour={row.teamColour} />
           </View>
           <Figure size="caption" tone="mist" style={table.cell}>
-            {wording.number(points / total, { style: 'percent' })}
+            {wording.number(points / total, PERCENT)}
           </Figure>
           <Figure bold style={table.cell}>
             {wording.number(points)}
