@@ -1,9 +1,24 @@
 import { useQuery } from '@tanstack/react-query';
+import { useEffect } from 'react';
 import type { ZodType } from 'zod';
 import { SHARED_FOLDER } from '../services/DeviceCache';
 import { useRelayUrl } from '../services/relayAddress';
 import { failureCodeOf, fetchBytes, parseJsonBytes, type RelayFailureCode } from '../services/relayHttp';
 import { sessionCache } from '../services/sessionCache';
+import { useConnectionStore } from '../store/useConnectionStore';
+
+const SLOW_AFTER_MS = 1_000;
+
+/** Counts a call as slow from a moment on, until the returned function is called. */
+function watchSlowCall(): () => void {
+  const count = (by: number): void => useConnectionStore.setState(({ slowCalls }) => ({ slowCalls: slowCalls + by }));
+  let counted = false;
+  const timer = setTimeout(() => {
+    counted = true;
+    count(1);
+  }, SLOW_AFTER_MS);
+  return () => (counted ? count(-1) : clearTimeout(timer));
+}
 
 interface Options<Data> {
   /** How long to wait before asking again, given the last answer; false to stop. */
@@ -46,6 +61,8 @@ export function useRelayQuery<Data>(
     gcTime: 0,
     queryFn: () => sessionCache.read(SHARED_FOLDER, path!, parse),
   });
+  const standingIn = fresh.isFetching && fresh.data === undefined && Boolean(saved.data);
+  useEffect(() => (standingIn ? watchSlowCall() : undefined), [standingIn]);
 
   return {
     data: fresh.data ?? saved.data ?? undefined,

@@ -1,15 +1,17 @@
 import type { CacheStorage, FolderUsage } from '../types/cache';
+import { seal, unseal } from '../utils/sealedBytes';
 
 /** Holds calendars, standings and circuits. They are small, and are what leads to a saved session, so they stay. */
 export const SHARED_FOLDER = 'shared';
 
-const sum = (folders: FolderUsage[]) => folders.reduce((total, { bytes }) => total + bytes, 0);
+const sum = (folders: FolderUsage[]): number => folders.reduce((total, { bytes }) => total + bytes, 0);
 
 /** A folder for each session, under one limit. A failing disk only ever looks like a miss. */
 export class DeviceCache {
   /** At least what is stored; it spares a walk of the disk at every write. */
   private estimate: number | null = null;
   private openFolder: string | null = null;
+  private lastChange: Promise<unknown> = Promise.resolve();
   /** Counts the times that the cache was cleared. */
   clears = 0;
 
@@ -18,11 +20,11 @@ export class DeviceCache {
     private readonly limitBytes: number,
   ) {}
 
-  /** Null when the file is missing, or so damaged that `parse` throws. */
+  /** Null when the file is missing or damaged, or `parse` throws. */
   async read<Value>(folder: string, name: string, parse: (bytes: Uint8Array) => Value): Promise<Value | null> {
     try {
-      const bytes = await this.storage.read(folder, name);
-      return bytes && parse(bytes);
+      const sealed = await this.storage.read(folder, name);
+      return sealed && parse(unseal(sealed));
     } catch {
       return null;
     }
@@ -33,35 +35,47 @@ export class DeviceCache {
   }
 
   /** False when the file could not be kept. A full disk costs no other session its place. */
-  async write(folder: string, name: string, bytes: Uint8Array): Promise<boolean> {
-    try {
-      if (!(await this.makeRoom(folder, bytes.byteLength))) return false;
-      await this.storage.write(folder, name, bytes);
+  write(folder: string, name: string, bytes: Uint8Array): Promise<boolean> {
+    return this.inTurn(async () => {
+      const sealed = seal(bytes);
+      if (!(await this.makeRoom(folder, sealed.byteLength))) return false;
+      await this.storage.write(folder, name, sealed);
       return true;
-    } catch {
-      return false;
-    }
+    }).catch(() => false);
   }
 
-  async markOpened(folder: string): Promise<void> {
+  markOpened(folder: string): Promise<void> {
     this.openFolder = folder;
-    await this.storage.markOpened(folder, Date.now()).catch(() => {});
+    return this.inTurn(() => {
+      // Another tab may have saved sessions meanwhile.
+      this.estimate = null;
+      return this.storage.markOpened(folder, Date.now());
+    }).catch(() => {});
   }
 
-  async remove(folder: string): Promise<void> {
-    await this.storage.remove(folder).catch(() => {});
+  remove(folder: string): Promise<void> {
+    return this.inTurn(() => this.storage.remove(folder)).catch(() => {});
   }
 
   async usage(): Promise<{ bytes: number; sessions: number }> {
     const folders = await this.storage.usage().catch(() => []);
-    return { bytes: sum(folders), sessions: folders.filter(({ folder }) => folder !== SHARED_FOLDER).length };
+    return { bytes: sum(folders), sessions: folders.filter(({ openedAt }) => openedAt > 0).length };
   }
 
   /** Rejects if something could not be removed. */
-  async clear(): Promise<void> {
+  clear(): Promise<void> {
     this.clears++;
-    for (const { folder } of await this.storage.usage()) await this.storage.remove(folder);
-    this.estimate = null;
+    return this.inTurn(async () => {
+      this.estimate = null;
+      for (const { folder } of await this.storage.usage()) await this.storage.remove(folder);
+    });
+  }
+
+  /** One change at a time, or two writes would both count on the same free space. */
+  private inTurn<Result>(change: () => Promise<Result>): Promise<Result> {
+    const result = this.lastChange.then(change);
+    this.lastChange = result.catch(() => {});
+    return result;
   }
 
   private async makeRoom(forFolder: string, bytes: number): Promise<boolean> {

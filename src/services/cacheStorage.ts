@@ -1,11 +1,13 @@
 import { Directory, File, Paths } from 'expo-file-system';
-import type { CacheStorage } from '../types/cache';
+import type { CacheStorage, FolderUsage } from '../types/cache';
 
 const OPENED = 'opened';
 
 const root = () => new Directory(Paths.cache, 'sessions-v1');
 const fileIn = (folder: string, name: string) => new File(root(), folder, name.replace(/[^\w.-]/g, '_'));
 let drafts = 0;
+/** Measuring a folder blocks the app while it visits every file, so each is measured once until it changes. */
+const measured = new Map<string, FolderUsage>();
 
 async function write(folder: string, name: string, content: Uint8Array | string): Promise<void> {
   new Directory(root(), folder).create({ intermediates: true, idempotent: true });
@@ -17,7 +19,18 @@ async function write(folder: string, name: string, content: Uint8Array | string)
   } catch (error) {
     if (draft.exists) draft.delete();
     throw error;
+  } finally {
+    measured.delete(folder);
   }
+}
+
+function measure(directory: Directory): FolderUsage {
+  const opened = fileIn(directory.name, OPENED);
+  // On iOS `textSync` throws at bytes that are not UTF-8.
+  const openedAt = (opened.exists && Number(new TextDecoder().decode(opened.bytesSync()))) || 0;
+  const usage = { folder: directory.name, bytes: directory.size ?? 0, openedAt };
+  measured.set(directory.name, usage);
+  return usage;
 }
 
 export const cacheStorage: CacheStorage = {
@@ -36,9 +49,7 @@ export const cacheStorage: CacheStorage = {
     if (!root().exists) return [];
     return root()
       .list()
-      .map(({ name, size }) => {
-        const opened = fileIn(name, OPENED);
-        return { folder: name, bytes: size ?? 0, openedAt: (opened.exists && Number(opened.textSync())) || 0 };
-      });
+      .filter((entry) => entry instanceof Directory)
+      .map((directory) => measured.get(directory.name) ?? measure(directory));
   },
 };

@@ -1,5 +1,6 @@
 import { createStore, get, promisifyRequest } from 'idb-keyval';
-import type { CacheStorage, FolderUsage } from '../types/cache';
+import { z } from 'zod';
+import type { CacheStorage } from '../types/cache';
 
 // IndexedDB, unlike the Cache API and OPFS, also works on a relay's plain-HTTP home address.
 const store = createStore('sessions-v1', 'entries');
@@ -9,6 +10,11 @@ const usageKey = (folder: string) => ['usage', folder];
 /** An array sorts after every string, so this spans all keys that begin with the prefix. */
 const under = (...prefix: string[]) => IDBKeyRange.bound(prefix, [...prefix, []]);
 
+/** A damaged total counts as nothing, so that it never pushes other sessions out. */
+const amount = z.number().nonnegative().catch(0);
+const totalsSchema = z.object({ bytes: amount, openedAt: amount }).catch({ bytes: 0, openedAt: 0 });
+type Totals = z.infer<typeof totalsSchema>;
+
 /** A folder's files and its total change in one transaction, so that they agree even with several tabs open. */
 const change = (edit: (entries: IDBObjectStore) => void): Promise<void> =>
   store('readwrite', (entries) => {
@@ -16,9 +22,9 @@ const change = (edit: (entries: IDBObjectStore) => void): Promise<void> =>
     return promisifyRequest(entries.transaction);
   });
 
-function updateUsage(entries: IDBObjectStore, folder: string, update: (usage: FolderUsage) => FolderUsage): void {
+function updateUsage(entries: IDBObjectStore, folder: string, update: (usage: Totals) => Totals): void {
   const request = entries.get(usageKey(folder));
-  request.onsuccess = () => entries.put(update(request.result ?? { folder, bytes: 0, openedAt: 0 }), usageKey(folder));
+  request.onsuccess = () => entries.put(update(totalsSchema.parse(request.result)), usageKey(folder));
 }
 
 export const cacheStorage: CacheStorage = {
@@ -41,5 +47,13 @@ export const cacheStorage: CacheStorage = {
       entries.delete(under('file', folder));
       entries.delete(usageKey(folder));
     }),
-  usage: () => store('readonly', (entries) => promisifyRequest(entries.getAll(under('usage')))),
+  usage: () =>
+    store('readonly', async (entries) => {
+      const keys = entries.getAllKeys(under('usage'));
+      const totals = await promisifyRequest<unknown[]>(entries.getAll(under('usage')));
+      return (keys.result as [string, string][]).map(([, folder], at) => ({
+        folder,
+        ...totalsSchema.parse(totals[at]),
+      }));
+    }),
 };

@@ -1,13 +1,12 @@
 import { File, Paths } from 'expo-file-system';
+import type { PlayableClip } from '../types/player';
 
-export interface ClipFile {
-  uri: string;
-  discard(): void;
-}
+let opened = 0;
 
-/** Gives audio an address that the player can open. One name serves, since one clip plays at a time. */
-export async function openClipFile(bytes: Uint8Array, format: 'mp3' | 'wav'): Promise<ClipFile> {
-  const file = new File(Paths.cache, `radio-clip.${format}`);
+/** The audio player can neither send a token nor read the cache, so it gets a copy of its own. */
+export async function openClipFile(bytes: Uint8Array, format: 'mp3' | 'wav'): Promise<PlayableClip> {
+  // iOS tells the format by the extension.
+  const file = new File(Paths.cache, `radio-${opened++}.${format}`);
   await file.write(bytes);
-  return { uri: file.uri, discard() {} };
+  return { uri: file.uri, release: () => file.exists && file.delete() };
 }

@@ -37,7 +37,7 @@ async function start(audioPath: string): Promise<void> {
     await setAudioModeAsync({ playsInSilentMode: true, interruptionMode: 'duckOthers' });
     if (onAir !== clip) return;
     const file = await openClipFile(bytes, /\.wav$/i.test(audioPath) ? 'wav' : 'mp3');
-    if (onAir !== clip) return file.discard();
+    if (onAir !== clip) return file.release();
 
     const player = createAudioPlayer({ uri: file.uri }, { updateInterval: PROGRESS_EVERY_MS });
     const deadline = setTimeout(fail, START_WITHIN_MS);
@@ -46,13 +46,14 @@ async function start(audioPath: string): Promise<void> {
       if (status.error) return void fail();
       // A call, or unplugged headphones, pauses the player.
       if (status.didJustFinish || (heard && !status.playing && !status.isBuffering)) return stop();
-      if (!status.playing || !status.isLoaded) return;
+      // A browser says that it plays as soon as it is asked to, and then that it does not while it loads.
+      if (!status.playing || status.currentTime === 0) return;
       heard = true;
       clearTimeout(deadline);
       const progress = status.duration > 0 ? status.currentTime / status.duration : 0;
       useRadioStore.setState({ [audioPath]: { status: 'playing', progress } });
     });
-    clip.cleanUps.push(file.discard, () => {
+    clip.cleanUps.push(file.release, () => {
       clearTimeout(deadline);
       updates.remove();
       player.pause();
@@ -72,7 +73,11 @@ export function toggleClip(audioPath: string): void {
 }
 
 useReplayStore.subscribe((now, before) => {
-  if (now.source?.header.key === before.source?.header.key) return;
-  stop();
-  useRadioStore.setState({}, true);
+  if (now.source?.header.key !== before.source?.header.key) {
+    stop();
+    useRadioStore.setState({}, true);
+  } else if (onAir && now.seeks !== before.seeks) {
+    // A rewind can take the clip's row, and with it the only way to stop it.
+    if (!now.state?.radio.some(({ audioPath }) => audioPath === onAir?.audioPath)) stop();
+  }
 });

@@ -5,6 +5,8 @@ interface ConnectionStore {
   offline: boolean;
   /** Counts the moments at which failed calls are worth making again. */
   retries: number;
+  /** How many saved answers are on screen in place of one that is slow to come. */
+  slowCalls: number;
 }
 
-export const useConnectionStore = create<ConnectionStore>(() => ({ offline: false, retries: 0 }));
+export const useConnectionStore = create<ConnectionStore>(() => ({ offline: false, retries: 0, slowCalls: 0 }));

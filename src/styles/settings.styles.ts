@@ -39,4 +39,5 @@ export const settings = StyleSheet.create({
     fontFamily: mono.regular,
     fontSize: typeScale.body,
   },
+  fixedInput: { borderColor: palette.rule, color: palette.mist },
 });

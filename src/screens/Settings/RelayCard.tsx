@@ -6,7 +6,7 @@ import { ActionButton } from '../../components/ActionButton';
 import { Spinner } from '../../components/Spinner';
 import { Words } from '../../components/Words';
 import { DEFAULT_RELAY_PORT } from '../../constants/relay';
-import { checkRelay, retryCalls } from '../../services/connection';
+import { checkRelay, retryCalls, type RelayCheck } from '../../services/connection';
 import { useRelayUrl } from '../../services/relayAddress';
 import { trustRelay } from '../../services/relayTrust';
 import { setPreferences } from '../../store/usePreferencesStore';
@@ -20,7 +20,7 @@ const FIXED = Platform.OS === 'web' && !__DEV__;
 const EXAMPLE = `192.168.1.20:${DEFAULT_RELAY_PORT}`;
 
 /** An address is saved only once a relay has answered there, so a slip never cuts off a working one. */
-async function connect(typed: string) {
+async function connect(typed: string): Promise<RelayCheck | 'invalid' | 'saved'> {
   const origin = parseRelayOrigin(typed);
   if (!origin) return 'invalid';
   const result = await checkRelay(origin);
@@ -28,7 +28,7 @@ async function connect(typed: string) {
   await trustRelay(origin);
   if (!FIXED) setPreferences({ relayAddress: origin });
   retryCalls();
-  return result;
+  return FIXED ? 'ok' : 'saved';
 }
 
 export function RelayCard(): ReactElement {
@@ -56,13 +56,14 @@ export function RelayCard(): ReactElement {
           placeholder={EXAMPLE}
           placeholderTextColor={palette.ash}
           inputMode="url"
+          enterKeyHint="done"
           autoCapitalize="none"
           autoCorrect={false}
-          style={settings.input}
+          style={[settings.input, FIXED && settings.fixedInput]}
         />
         {FIXED && <Words tone="ash">{t('relay.served')}</Words>}
         {result && (
-          <Words role="alert" testID="relay-result" bold tone={result === 'ok' ? 'lime' : 'stop'}>
+          <Words role="alert" testID="relay-result" bold tone={result === 'ok' || result === 'saved' ? 'lime' : 'stop'}>
             {t(`relay.result.${result}`, { example: EXAMPLE })}
           </Words>
         )}
@@ -71,7 +72,7 @@ export function RelayCard(): ReactElement {
         <ActionButton
           testID="check-relay"
           accent="lime"
-          label={t('relay.save')}
+          label={t(FIXED ? 'relay.check' : 'relay.save')}
           disabled={check.isPending}
           onPress={() => check.mutate(typed)}
         />
