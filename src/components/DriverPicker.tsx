@@ -13,7 +13,7 @@ interface Props {
 export const DriverPicker = memo(function DriverPicker({ label, value, testID }: Props) {
   const options = useEntrants().map(({ number, fullName }) => ({
     value: number,
-    label: `${number} · ${fullName}`,
+    label: fullName,
     testID: `pick-driver-${number}`,
   }));
   return (

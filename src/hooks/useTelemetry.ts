@@ -2,6 +2,7 @@ import { useEffect, useMemo, useState } from 'react';
 import { Animated } from 'react-native';
 import { useShallow } from 'zustand/react/shallow';
 import type { CarSample } from '../../timing/model/session';
+import type { Timeline } from '../../timing/replay/Timeline';
 import { playhead } from '../services/playhead';
 import { useReplayStore } from '../store/useReplayStore';
 import { useSessionFrame, useSessionSource } from './useSessionFrame';
@@ -18,12 +19,17 @@ export function useCarSample(car: string): CarSample | null {
   return useSessionFrame(useShallow(({ offsetMs }) => timeline.carAt(car, offsetMs)));
 }
 
+/** Remembered, so that a hole in the feed does not take the DRS trace away. */
+const withDrs = new WeakSet<Timeline>();
+
 /** Whether the cars of this session report DRS, which they have not since 2026. */
 export function useHasDrs(): boolean {
   const { timeline } = useSessionSource();
-  return useSessionFrame(({ drivers, offsetMs }) =>
-    Object.keys(drivers).some((car) => typeof timeline.carAt(car, offsetMs)?.drs === 'number'),
-  );
+  return useSessionFrame(({ drivers, offsetMs }) => {
+    const reports = (car: string): boolean => typeof timeline.carAt(car, offsetMs)?.drs === 'number';
+    if (!withDrs.has(timeline) && Object.keys(drivers).some(reports)) withDrs.add(timeline);
+    return withDrs.has(timeline);
+  });
 }
 
 interface TraceSpan {

@@ -1,6 +1,6 @@
 import { use, type ReactElement, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
-import { useWindowDimensions, View } from 'react-native';
+import { View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { FlagBar } from '../components/common/FlagBar';
 import { OfflineBanner } from '../components/common/OfflineBanner';
@@ -19,12 +19,9 @@ import { SessionPage } from '../screens/Session/SessionPage';
 import { SessionPager } from '../screens/Session/SessionPager';
 import { TrackAndControl } from '../screens/Session/TrackAndControl';
 import { useReplayStore } from '../store/useReplayStore';
-import { frame } from '../styles/frame.styles';
+import { firstHalf, frame } from '../styles/frame.styles';
 import type { TabName } from '../types/routes';
 import { WatchContext } from './WatchContext';
-
-/** Under this height, as on a phone turned sideways, the tabs move into the top bar to leave room for the panes. */
-const SHORT_WINDOW = 480;
 
 interface Props {
   tab: TabName;
@@ -40,19 +37,18 @@ export function Workspace({ tab, onSelectTab, screens }: Props): ReactElement {
   const { t } = useTranslation();
   const layout = usePaneLayout();
   const insets = useSafeAreaInsets();
-  const window = useWindowDimensions();
   const target = use(WatchContext);
   const open = useReplayStore(({ state }) => state !== null);
   const sessionTitle = useSessionTitle();
 
   const paged = layout.kind === 'pages';
   const desktop = layout.kind === 'desktop';
-  const halves = 'gap' in layout ? layout : null;
+  const halves = 'gap' in layout && (open || layout.hinged) ? layout : null;
   const stacked = layout.kind === 'stacked';
   const onSession = tab === 'session';
   const beside = !paged && open;
   const sessionShown = !paged || tab !== 'season';
-  const tabsOnTop = desktop || (paged && window.height < SHORT_WINDOW && sessionShown);
+  const tabsOnTop = desktop || (paged && layout.short && sessionShown);
   const firstShown = halves !== null || beside || onSession;
   const secondShown = halves !== null || beside || !onSession;
   const thirdColumn = desktop && layout.thirdColumn;
@@ -83,7 +79,7 @@ export function Workspace({ tab, onSelectTab, screens }: Props): ReactElement {
       {open && sessionShown && (
         <Pane>
           {target?.mode === 'live' && <LiveTray />}
-          <TransportBar flat={paged && tabsOnTop} />
+          <TransportBar flat={tabsOnTop} />
         </Pane>
       )}
       {!tabsOnTop && dock}
@@ -91,9 +87,7 @@ export function Workspace({ tab, onSelectTab, screens }: Props): ReactElement {
   );
 
   const firstSize = halves
-    ? stacked
-      ? { height: halves.size - insets.top, marginBottom: halves.gap }
-      : { width: halves.size - insets.left, marginRight: halves.gap }
+    ? firstHalf(halves, insets)
     : desktop && open
       ? { width: layout.leaderboardWidth }
       : frame.fill;

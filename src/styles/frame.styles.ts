@@ -1,5 +1,10 @@
-import { StyleSheet } from 'react-native';
+import { StyleSheet, type ViewStyle } from 'react-native';
+import type { Halves } from '../utils/chooseLayout';
 import { palette } from './tokens';
+
+/** Reaches the hinge from inside the given insets, and keeps what follows clear of it. */
+export const firstHalf = ({ kind, size, gap }: Halves, { top, left } = { top: 0, left: 0 }): ViewStyle =>
+  kind === 'stacked' ? { height: size - top, marginBottom: gap } : { width: size - left, marginRight: gap };
 
 export const frame = StyleSheet.create({
   fill: { flex: 1 },
@@ -10,6 +15,7 @@ export const frame = StyleSheet.create({
   ruleLeft: { borderLeftWidth: 1, borderLeftColor: palette.rule },
   ruleTop: { borderTopWidth: 1, borderTopColor: palette.rule },
   larger: { flex: 1.6 },
+  double: { flex: 2 },
   statusRow: { flexDirection: 'row', backgroundColor: palette.panel },
   statusCell: { flex: 1, justifyContent: 'center' },
   /** Keeps the calendar readable when it has a whole desktop window. */

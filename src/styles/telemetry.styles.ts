@@ -5,6 +5,7 @@ export const TRACE_CAPTION_HEIGHT = 24;
 const SCALE_WIDTH = 28;
 
 const row = { flexDirection: 'row', alignItems: 'center' } as const;
+const reading = { position: 'absolute', top: 0, lineHeight: 19, textAlign: 'right' } as const;
 
 export const telemetry = StyleSheet.create({
   page: { gap: space.sm, padding: space.sm },
@@ -43,18 +44,20 @@ export const telemetry = StyleSheet.create({
   tile: {
     ...row,
     gap: 6,
-    padding: 6,
+    paddingHorizontal: 6,
+    paddingVertical: 5,
     borderRadius: radii.button,
     borderWidth: 1,
     borderColor: palette.rule,
     backgroundColor: palette.panel,
   },
   shownTile: { borderColor: palette.sky, backgroundColor: palette.lifted },
-  readings: { flex: 1 },
-  readingsLine: { ...row, gap: space.xs },
-  tileSpeed: { flex: 1, textAlign: 'right', lineHeight: 18 },
-  tileGear: { width: 27, textAlign: 'right' },
-  tileFlag: { width: 27, height: 14, lineHeight: 14, textAlign: 'right' },
-  throttle: { flex: 1, height: 4, backgroundColor: palette.night },
+  denseTile: { minHeight: 0, paddingVertical: 2 },
+  readings: { flex: 1, height: 32 },
+  tileCode: { lineHeight: 19 },
+  tileSpeed: { ...reading, right: 28, width: 36 },
+  tileGear: { ...reading, right: 0, width: 18 },
+  tileFlag: { ...reading, top: 19, right: 0, width: 27, lineHeight: 13 },
+  throttle: { position: 'absolute', left: 0, right: 28, top: 23, height: 4, backgroundColor: palette.night },
   throttleFill: { flex: 1, transformOrigin: 'left', backgroundColor: palette.sky },
 });

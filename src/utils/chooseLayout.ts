@@ -9,28 +9,41 @@ export interface Screen {
   mouse: boolean;
 }
 
-export type Layout =
-  | { kind: 'pages' }
-  | { kind: 'desktop'; leaderboardWidth: number; thirdColumn: boolean }
-  /** Two halves: the first is `size` long, and nothing is drawn in the `gap` after it. */
-  | { kind: 'sideBySide' | 'stacked'; size: number; gap: number };
+/** The first half is `size` long, and nothing is drawn in the `gap` after it. */
+export interface Halves {
+  kind: 'sideBySide' | 'stacked';
+  size: number;
+  gap: number;
+  /** A bend or a real hinge, which nothing may cross. A flat screen has only a crease. */
+  hinged: boolean;
+}
 
+export type Layout =
+  /** `short` as on a phone turned sideways, where the bars close up to leave room for the panes. */
+  { kind: 'pages'; short: boolean } | { kind: 'desktop'; leaderboardWidth: number; thirdColumn: boolean } | Halves;
+
+const SHORT_UNDER = 480;
+/** A window that only just reaches past the fold has no second half to speak of. */
+const SMALLEST_HALF = 240;
 const DESKTOP_WITH_MOUSE = 960;
 /** Wider than any tablet. */
 const DESKTOP_WITH_TOUCH = 1400;
 const THIRD_COLUMN = 1800;
 
+function halve(width: number, height: number, { axis, offset, thickness, bent }: Fold): Halves | null {
+  const hinged = bent || thickness > 0;
+  const across = hinged ? axis === 'vertical' : width > height;
+  const length = across ? width : height;
+  const size = hinged ? offset : length / 2;
+  if (Math.min(size, length - size - thickness) < SMALLEST_HALF) return null;
+  return { kind: across ? 'sideBySide' : 'stacked', size, gap: thickness, hinged };
+}
+
 export function chooseLayout({ width, height, fold, mouse }: Screen): Layout {
-  if (fold) {
-    // A flat screen with only a crease can be divided anywhere; a bend or a real hinge dictates where.
-    if (fold.bent || fold.thickness > 0) {
-      return { kind: fold.axis === 'vertical' ? 'sideBySide' : 'stacked', size: fold.offset, gap: fold.thickness };
-    }
-    return width > height
-      ? { kind: 'sideBySide', size: width / 2, gap: 0 }
-      : { kind: 'stacked', size: height / 2, gap: 0 };
-  }
-  if (width < (mouse ? DESKTOP_WITH_MOUSE : DESKTOP_WITH_TOUCH)) return { kind: 'pages' };
+  const halves = fold && halve(width, height, fold);
+  if (halves) return halves;
+  if (width < (mouse ? DESKTOP_WITH_MOUSE : DESKTOP_WITH_TOUCH))
+    return { kind: 'pages', short: height < SHORT_UNDER && width > height };
   return {
     kind: 'desktop',
     leaderboardWidth: Math.round(width * (width >= THIRD_COLUMN ? 0.45 : 0.52)),

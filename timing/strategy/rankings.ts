@@ -1,20 +1,27 @@
-import type { BestSectors, TimingLine, Triple } from '../model/session';
+import type { BestSectors, Lap, SessionState, Triple } from '../model/session';
 
 export interface FastestLap {
   driverNumber: string;
   timeMs: number;
-  /** Null where the feed no longer names it, as for a lap from an earlier part of qualifying. */
   lap: number | null;
 }
 
-/** Each driver's best lap as the feed counts it, so that deleted and impossible laps stay out. Fastest first. */
-export function fastestLaps(lines: readonly TimingLine[]): FastestLap[] {
+/**
+ * Each driver's best lap as the feed counts it, so that deleted and impossible laps stay out.
+ * Fastest first; of two equal times, the one that was set first.
+ */
+export function fastestLaps({ lines, laps }: Pick<SessionState, 'lines' | 'laps'>): FastestLap[] {
+  const driven = ({ driverNumber, timeMs }: Omit<FastestLap, 'lap'>): Lap | undefined =>
+    laps.find((lap) => lap.timeMs === timeMs && lap.driverNumber === driverNumber);
   return lines
     .flatMap(({ driverNumber, bestLap, bestLapNumber, partBests }) => {
       const timeMs = Math.min(...[bestLap, ...partBests].map((time) => time ?? Infinity));
-      return timeMs < Infinity ? [{ driverNumber, timeMs, lap: timeMs === bestLap ? bestLapNumber : null }] : [];
+      if (timeMs === Infinity) return [];
+      // The feed no longer names a lap from an earlier part of qualifying.
+      const lap = timeMs === bestLap ? bestLapNumber : (driven({ driverNumber, timeMs })?.lap ?? null);
+      return [{ driverNumber, timeMs, lap }];
     })
-    .sort((one, other) => one.timeMs - other.timeMs);
+    .sort((one, other) => one.timeMs - other.timeMs || (driven(one)?.offsetMs ?? 0) - (driven(other)?.offsetMs ?? 0));
 }
 
 /** Longer than any sector, so that a driver with all three ranks above one with two. */

@@ -13,6 +13,9 @@ import { raceControl as styles } from '../../styles/raceControl.styles';
 import { MessageRow } from './MessageRow';
 import { RadioClipRow } from './RadioClipRow';
 
+/** A new message pushes the list down only for a reader who is at its top. */
+const HOLD_PLACE = { minIndexForVisible: 0, autoscrollToTopThreshold: 20 };
+
 const renderEntry: ListRenderItem<FeedEntry> = ({ item: { item } }) =>
   'text' in item ? <MessageRow message={item} /> : <RadioClipRow clip={item} />;
 
@@ -58,6 +61,7 @@ export function RaceControlPage(): ReactElement {
           renderItem={renderEntry}
           initialNumToRender={12}
           windowSize={7}
+          maintainVisibleContentPosition={HOLD_PLACE}
           ListEmptyComponent={<NothingYet feed={feed} />}
           contentContainerStyle={styles.list}
         />

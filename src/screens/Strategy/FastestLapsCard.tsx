@@ -9,7 +9,7 @@ import { StrategyCard } from './StrategyCard';
 export const FastestLapsCard = memo(function FastestLapsCard() {
   const { t } = useTranslation('strategy');
   // The lines change many times a second and the best laps seldom; as text, the store can tell them apart.
-  const laps: FastestLap[] = JSON.parse(useSessionFrame(({ lines }) => JSON.stringify(fastestLaps(lines))));
+  const laps: FastestLap[] = JSON.parse(useSessionFrame((state) => JSON.stringify(fastestLaps(state))));
   const bestMs = laps[0]?.timeMs ?? 0;
 
   const columns = [

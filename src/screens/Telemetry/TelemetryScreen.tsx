@@ -9,7 +9,6 @@ import { useEntrants } from '../../hooks/useEntrants';
 import { usePaneLayout } from '../../hooks/usePaneLayout';
 import { useSessionFrame } from '../../hooks/useSessionFrame';
 import { useHasDrs } from '../../hooks/useTelemetry';
-import { useWidth } from '../../hooks/useWidth';
 import { setPreferences, usePreferencesStore } from '../../store/usePreferencesStore';
 import { telemetry as styles } from '../../styles/telemetry.styles';
 import { DriverReadout } from './DriverReadout';
@@ -18,12 +17,11 @@ import { TraceChart } from './TraceChart';
 
 const WINDOWS_S = [60, 120] as const;
 const TILES_FROM = 600;
-const TILES_BESIDE_FROM = 640;
 
 function Dashboard(): ReactElement {
   const { t } = useTranslation('telemetry');
-  const [width, onLayout] = useWidth();
-  const paged = usePaneLayout().kind === 'pages';
+  const [{ width, height }, setSize] = useState({ width: 0, height: 0 });
+  const { kind } = usePaneLayout();
   const entrants = useEntrants();
   const hasDrs = useHasDrs();
   const windowS = usePreferencesStore((preferences) => preferences.traceWindow);
@@ -34,10 +32,14 @@ function Dashboard(): ReactElement {
   const driver = entrant(selected) ?? entrant(firstLeader) ?? entrants[0];
   if (!driver) return <NoticePanel icon="speedometer-outline" title={t('noCars.title')} message={t('noCars.advice')} />;
 
-  const beside = width >= TILES_BESIDE_FROM;
+  const beside = width >= TILES_FROM && width > height;
   return (
-    <ScrollView testID="telemetry" tabIndex={0}>
-      <View onLayout={onLayout} style={[styles.page, beside && styles.beside]}>
+    <ScrollView
+      testID="telemetry"
+      tabIndex={0}
+      onLayout={({ nativeEvent }) => nativeEvent.layout.width > 0 && setSize(nativeEvent.layout)}
+    >
+      <View style={[styles.page, beside && styles.beside]}>
         <View style={[styles.stack, beside && styles.main]}>
           <View style={styles.controls}>
             <DriverPicker label={t('driver')} value={driver.number} testID="telemetry-driver" />
@@ -55,9 +57,9 @@ function Dashboard(): ReactElement {
           <DriverReadout driver={driver} hasDrs={hasDrs} />
           <TraceChart driver={driver} windowS={windowS} hasDrs={hasDrs} />
         </View>
-        {(!paged || width >= TILES_FROM) && (
+        {(kind !== 'pages' || width >= TILES_FROM) && (
           <View style={beside && styles.side}>
-            <DriverTiles drivers={entrants} shown={driver.number} />
+            <DriverTiles drivers={entrants} shown={driver.number} dense={kind === 'desktop'} />
           </View>
         )}
       </View>

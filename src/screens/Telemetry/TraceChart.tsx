@@ -110,6 +110,9 @@ export const TraceChart = memo(function TraceChart({ driver, windowS, hasDrs }: 
           </Figure>
         ))}
       </View>
+      <Words size="caption" tone="ash">
+        {t('gaps')}
+      </Words>
     </Card>
   );
 });
