@@ -1,9 +1,15 @@
 import { stat } from 'node:fs/promises';
+import { basename, dirname } from 'node:path';
 import { FolderArchive } from '../relay/archive/FolderArchive';
+import { readJson } from '../relay/archive/readJson';
 import { LIMITS } from '../relay/limits';
-import { decodeFiles } from '../relay/replay/decodeFiles';
+import type { EncodedSession } from '../relay/replay/decodeParts';
+import { DecodingTeam } from '../relay/replay/DecodingTeam';
 import { readSessionFiles } from '../relay/replay/sessionFiles';
+import { headerOf } from '../timing/feed/decodeSession';
+import { readSessionInfo } from '../timing/feed/sessionInfo';
 import { formatOffset, parseOffset } from '../timing/feed/streamLines';
+import type { SessionHeader } from '../timing/model/calendar';
 import { decodeChunk } from '../timing/replay/chunk';
 import { describeMoment, type Moment } from '../timing/replay/describe';
 import { Timeline } from '../timing/replay/Timeline';
@@ -18,23 +24,53 @@ Prints a session's state at one moment as a JSON object, as the app would show i
   --at HH:MM:SS[.mmm]  An offset in its streams (default: the end)
   --help               Show this text`;
 
-async function momentOf(folder: string, atMs: number | undefined): Promise<Moment> {
+/** What the archive's folder names tell of a session that has lost its `SessionInfo`. */
+function headerByName(folder: string): SessionHeader | null {
+  const [meeting, session] = [dirname(folder), folder].map((path) => /^(\d{4}-\d\d-\d\d)_(.+)$/.exec(basename(path)));
+  if (!session) return null;
+  const nameOf = (parts?: RegExpExecArray | null): string => parts?.[2]?.replaceAll('_', ' ') ?? '';
+  const day = `${session[1]}T00:00:00`;
+  const dates = { StartDate: day, EndDate: day, GmtOffset: '00:00:00' };
+  return readSessionInfo({ Meeting: { Key: 0, Name: nameOf(meeting) }, Key: 0, Name: nameOf(session), ...dates });
+}
+
+async function headerIn(folder: string, archive: FolderArchive, stream?: Buffer): Promise<SessionHeader> {
+  try {
+    return headerOf(stream?.toString() ?? '');
+  } catch (error) {
+    const keyframe = stream ? null : await readJson(archive, 'SessionInfo.json', null);
+    if (keyframe) return readSessionInfo(keyframe);
+    const header = headerByName(folder);
+    if (!header) throw error;
+    LOG.warn("There is no readable SessionInfo, so the session's name and day are its folder's, and it has no keys.");
+    return header;
+  }
+}
+
+async function decodeFolder(folder: string): Promise<EncodedSession> {
   if (!(await stat(folder).catch(() => null))?.isDirectory()) throw new Error(`"${folder}" is not a folder.`);
   const archive = new FolderArchive(folder, LIMITS, LOG);
-  const { streams } = await readSessionFiles({ archive, path: '', token: null }, LIMITS);
-  if (!streams.SessionInfo) {
-    throw new Error(`"${folder}" has no SessionInfo.jsonStream. Give one session's folder: YEAR/MEETING/SESSION.`);
+  const team = new DecodingTeam(LIMITS);
+  try {
+    const { streams } = await readSessionFiles({ archive, path: '', token: null }, LIMITS);
+    if (Object.keys(streams).length === 0) {
+      throw new Error(`"${folder}" has no .jsonStream files. Give one session's folder: YEAR/MEETING/SESSION.`);
+    }
+    return await team.decode(streams, await headerIn(folder, archive, streams.SessionInfo));
+  } finally {
+    team.end();
   }
+}
 
-  const chunks: Uint8Array[] = [];
-  const manifest = decodeFiles(streams, (encoded) => chunks.push(encoded));
+async function momentOf(folder: string, atMs: number | undefined): Promise<Moment> {
+  const { decoded: manifest, chunk } = await decodeFolder(folder);
   const { durationMs, skippedLines } = manifest;
   if (skippedLines > 0) LOG.warn(`Skipped ${skippedLines} unreadable line${skippedLines === 1 ? '' : 's'}.`);
   if (atMs !== undefined && atMs > durationMs) LOG.warn(`The session ends at ${formatOffset(durationMs)}.`);
 
   const offsetMs = Math.min(atMs ?? Infinity, durationMs);
   const timeline = Timeline.from(manifest);
-  for (const index of timeline.missingChunks(offsetMs)) timeline.putChunk(decodeChunk(chunks[index]!));
+  for (const index of timeline.missingChunks(offsetMs)) timeline.putChunk(decodeChunk(chunk(index)));
   return describeMoment(timeline, manifest, offsetMs);
 }
 

@@ -2,6 +2,7 @@ import { access, constants, mkdir, readdir } from 'node:fs/promises';
 import { ownAddresses } from '../relay/http/callers';
 import { codeOf } from '../relay/runtime/log';
 import { startRelay, type Relay, type RelayOptions } from '../relay/server';
+import { FEATURED } from '../stand-in/demo/identity';
 import { isLoopback } from '../timing/live/loopback';
 import { LOG } from './console';
 import { SERVE_USAGE, serveOptions } from './serveOptions';
@@ -43,6 +44,14 @@ async function announce({ origin }: Relay, { host, archive, upstream, demo }: Re
   else LOG.info(host === '0.0.0.0' ? 'This machine is on no network.' : 'To let phones in, add --host 0.0.0.0.');
 }
 
+/** The demo is simulated on first use, which takes about as long as opening a browser and finding the race. */
+async function warmUpDemo(origin: string): Promise<void> {
+  const { circuitKey, race } = FEATURED;
+  for (const call of ['seasons/demo', `circuits/${circuitKey}?year=demo&session=${race}`]) {
+    await fetch(`${origin}/api/${call}`, { method: 'HEAD' }).catch(() => {});
+  }
+}
+
 export async function serve(args: string[]): Promise<Relay | null> {
   const options = serveOptions(args, process.env.F1_TOKEN);
   if (!options) {
@@ -54,5 +63,6 @@ export async function serve(args: string[]): Promise<Relay | null> {
     throw explainListening(error, options);
   });
   await announce(relay, options);
+  if (options.demo) void warmUpDemo(relay.origin);
   return relay;
 }

@@ -4,8 +4,8 @@ export const LIMITS = {
   /** A nine-hour test day's largest stream is about 30 MB. */
   streamBytes: 200 * MB,
   sessionBytes: 400 * MB,
-  /** Indexes, keyframes and radio clips. */
-  fileBytes: 16 * MB,
+  /** Indexes, keyframes and radio clips; real ones are under 1 MB. */
+  fileBytes: 4 * MB,
   /** One `.z` batch once inflated; real ones are under 0.1 MB. */
   batchBytes: 4 * MB,
   /** How many times its own size a session may inflate to; real ones stay under 15. */
@@ -28,7 +28,8 @@ export const LIMITS = {
   /** How often a session with a missing topic is checked against the archive, and how long a viewer waits for that. */
   recheckMs: 60_000,
   recheckPatienceMs: 2000,
-  workerHeapMb: 1024,
+  /** For each of the three threads that prepare a session. */
+  workerHeapMb: 512,
   prepareMs: 300_000,
 };
 

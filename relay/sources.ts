@@ -1,4 +1,3 @@
-import { once } from 'node:events';
 import { realpath, stat } from 'node:fs/promises';
 import type { StandInOptions } from '../stand-in/server';
 import { Failure } from '../timing/model/failure';
@@ -7,8 +6,9 @@ import { FolderArchive } from './archive/FolderArchive';
 import { HttpArchive } from './archive/HttpArchive';
 import type { Limits } from './limits';
 import type { Archive, Source, Sources } from './ports';
-import { messageOf, type Log } from './runtime/log';
-import { BUILD_ID, startWorker } from './runtime/packageFiles';
+import { openDemoHost } from './runtime/demoHost';
+import type { Log } from './runtime/log';
+import { BUILD_ID } from './runtime/packageFiles';
 
 export interface SourceOptions {
   /** A folder in the official layout, in place of the sport's host. */
@@ -48,10 +48,7 @@ async function realSource(options: SourceOptions, { limits, log, stop }: Surroun
 }
 
 async function demoSource({ demoSeason }: SourceOptions, { limits, log, stop }: Surroundings): Promise<Source> {
-  const worker = startWorker('demo', { workerData: demoSeason });
-  stop.addEventListener('abort', () => void worker.terminate());
-  const [origin] = (await once(worker, 'message')) as [string];
-  worker.on('error', (error) => log.warn(`The demo season has stopped: ${messageOf(error)}`));
+  const origin = await openDemoHost(demoSeason, log, stop);
   const archive = new HttpArchive(origin, { limits: { ...limits, upstreamSilenceMs: DEMO_SILENCE_MS }, stop });
   // Another build may simulate another season.
   return { id: 'demo', scope: `demo ${BUILD_ID} ${JSON.stringify(demoSeason ?? {})}`, archive, hubOrigin: origin };

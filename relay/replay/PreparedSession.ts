@@ -1,12 +1,18 @@
-import { gunzipSync } from 'node:zlib';
+import { promisify } from 'node:util';
+import { gunzipSync, gzip } from 'node:zlib';
+import pLimit from 'p-limit';
 import { z } from 'zod';
 import { sessionHeaderSchema } from '../../timing/model/calendar';
 import { Failure } from '../../timing/model/failure';
-import { decodeChunk, type Chunk } from '../../timing/replay/chunk';
+import { chunkIndexAt, decodeChunk, type Chunk } from '../../timing/replay/chunk';
 import { REPLAY_VERSION, type ReplayManifest } from '../../timing/replay/manifest';
+import { digestOf } from '../store/files';
+import type { EncodedSession } from './decodeParts';
 
 const FILE_VERSION = 1;
 const LENGTH_BYTES = 4;
+/** Leaves one of Node's four helper threads to other requests' files. */
+const COMPRESSING_AT_ONCE = 3;
 
 const provenanceSchema = z.object({
   build: z.string(),
@@ -30,10 +36,19 @@ const headSchema = z.object({
 });
 
 /** A manifest and its chunks, each gzipped as it goes on the wire. */
-export interface SessionParts {
+interface SessionParts {
   revision: string;
   manifest: Uint8Array;
   chunks: Uint8Array[];
+}
+
+const compress = promisify(gzip);
+
+export async function compressSession({ decoded, chunk }: EncodedSession): Promise<SessionParts> {
+  const indexes = Array.from({ length: chunkIndexAt(decoded.durationMs) + 1 }, (_, index) => index);
+  const chunks = await pLimit(COMPRESSING_AT_ONCE).map(indexes, (index) => compress(chunk(index)));
+  const revision = digestOf(JSON.stringify(decoded), ...chunks);
+  return { revision, manifest: await compress(JSON.stringify({ revision, ...decoded })), chunks };
 }
 
 /** A session as one file: the length of a JSON head, the head, the manifest, then the chunks. */

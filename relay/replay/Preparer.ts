@@ -5,8 +5,8 @@ import type { Limits } from '../limits';
 import type { Archive, ViewerToken } from '../ports';
 import type { Log } from '../runtime/log';
 import { BUILD_ID } from '../runtime/packageFiles';
-import { PreparedSession } from './PreparedSession';
-import { PrepareWorker } from './PrepareWorker';
+import { DecodingTeam } from './DecodingTeam';
+import { compressSession, PreparedSession } from './PreparedSession';
 import { isGenerating, readSessionFiles, readTopic } from './sessionFiles';
 
 /** How often a session is fetched again while the sport says that it is still being written. */
@@ -37,11 +37,11 @@ export class Preparer {
     }
     return this.inTurn(async () => {
       if (this.stop.aborted) throw new Failure('internal', 'The relay is shutting down.');
-      const worker = new PrepareWorker(this.limits);
-      const end = (): void => worker.end();
+      const team = new DecodingTeam(this.limits);
+      const end = (): void => team.end();
       this.stop.addEventListener('abort', end);
       try {
-        return await this.prepareOn(worker, archive, header, token);
+        return await this.prepareOn(team, archive, header, token);
       } finally {
         this.stop.removeEventListener('abort', end);
         end();
@@ -60,7 +60,7 @@ export class Preparer {
   }
 
   private async prepareOn(
-    worker: PrepareWorker,
+    team: DecodingTeam,
     archive: Archive,
     header: SessionHeader,
     token: ViewerToken,
@@ -75,7 +75,7 @@ export class Preparer {
     this.log.info(`Preparing ${titleOf(header)}…`);
     const { streams, missing } = await readSessionFiles(folder, this.limits);
     if (Object.keys(streams).length === 0) throw notYetPublished(header);
-    const parts = await worker.run({ streams, header });
+    const parts = await compressSession(await team.decode(streams, header));
     this.log.info(`Prepared ${titleOf(header)} in ${((Date.now() - preparedAt) / 1000).toFixed(1)} s.`);
     return PreparedSession.pack(parts, {
       header,

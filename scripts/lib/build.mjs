@@ -27,6 +27,7 @@ function digestOf(paths, settings = '') {
 
 async function bundleServer(digest) {
   const { build } = await import('esbuild');
+  const { dependencies } = JSON.parse(readFileSync(join(ROOT, 'package.json'), 'utf8'));
   await build({
     absWorkingDir: ROOT,
     entryPoints: ['cli/main.ts', ...filesIn('relay/workers')].map((file) => ({ in: file, out: parse(file).name })),
@@ -37,7 +38,8 @@ async function bundleServer(digest) {
     format: 'esm',
     platform: 'node',
     target: 'node20',
-    packages: 'external',
+    // Every thread loads zod, which is quicker from one file than from its hundred.
+    external: Object.keys(dependencies).filter((name) => name !== 'zod'),
     define: { 'process.env.LIVE_F1_BUILD_ID': JSON.stringify(digest) },
   });
 }

@@ -1,5 +1,6 @@
 import type { SessionType } from '../model/calendar';
 import type { FeedBatch, SampleFrame, SessionTopic } from '../model/events';
+import { Failure } from '../model/failure';
 import { DecoderContext } from './DecoderContext';
 import { Field } from './Field';
 import { isSnapshot, mergeDelta } from './merge';
@@ -51,6 +52,8 @@ export interface DecoderOptions {
 export class FeedDecoder {
   /** Messages that could not be read. */
   skipped = 0;
+  /** Why a message was past a limit, if one was. It counts as skipped too. */
+  refusal: Failure | null = null;
   private readonly context: DecoderContext;
   private readonly progress: Progress;
   private readonly field: Field;
@@ -62,17 +65,30 @@ export class FeedDecoder {
     this.field = new Field(this.context);
   }
 
+  /** The session is over, and what the feed still sends belongs to the next one. */
+  get closed(): boolean {
+    return this.progress.closed;
+  }
+
+  /** For when no more messages will come: the laps and passes that were still waiting to be confirmed. */
+  finish(): FeedBatch {
+    this.context.beginBatch(0);
+    this.field.settle(Infinity);
+    return this.context.batch;
+  }
+
   /** Data with `_kf: true` replaces the topic, and adds only what was not known. Other topics just move time on. */
   read(topic: string, data: unknown, offsetMs: number): FeedBatch {
     const { context } = this;
     context.beginBatch(offsetMs);
     context.snapshot = isSnapshot(data);
-    this.field.settle();
+    this.field.settle(context.now);
     // A snapshot after the end can still bring what a broken connection missed.
     if (Object.hasOwn(TOPIC_PROVIDES, topic) && (!this.progress.closed || context.snapshot)) {
       try {
         this.readTopic(topic as FeedTopic, data);
-      } catch {
+      } catch (error) {
+        if (error instanceof Failure) this.refusal = error;
         this.skipped++;
       }
     }

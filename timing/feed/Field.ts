@@ -63,9 +63,9 @@ export class Field {
     }
   }
 
-  settle(): void {
-    this.laps.settle();
-    this.overtakes.settle();
+  settle(nowMs: number): void {
+    this.laps.settle(nowMs);
+    this.overtakes.settle(nowMs);
   }
 
   private refreshAll(): void {

@@ -55,9 +55,9 @@ export class LapLog {
     });
   }
 
-  settle(): void {
+  settle(nowMs: number): void {
     for (const [driverNumber, lap] of this.ending) {
-      if (this.context.now < lap.offsetMs + SETTLE_MS) continue;
+      if (nowMs < lap.offsetMs + SETTLE_MS) continue;
       this.ending.delete(driverNumber);
       const line = this.context.lines.get(driverNumber);
       // In a race, a time that comes without a new count is the cool-down lap, or a correction.

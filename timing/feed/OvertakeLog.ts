@@ -37,12 +37,12 @@ export class OvertakeLog {
     this.pending.set(`${byDriver} ${onDriver}`, overtake);
   }
 
-  settle(): void {
+  settle(nowMs: number): void {
     const { context } = this;
     for (const [pair, overtake] of this.pending) {
       const passed = context.lines.get(overtake.onDriver);
       const stands = isRacingOn(passed) || passed?.finished === true;
-      if (stands && context.now < overtake.offsetMs + HOLD_MS) continue;
+      if (stands && nowMs < overtake.offsetMs + HOLD_MS) continue;
       this.pending.delete(pair);
       if (stands) context.record('overtake', overtake);
     }

@@ -8,7 +8,7 @@ import { FEED_TOPICS, FeedDecoder, MAX_SAMPLE_SKEW_MS, SPARE_TIMING_TOPIC, TOPIC
 import { mergeDelta } from './merge';
 import type { Inflate } from './samples';
 import { readSessionInfo } from './sessionInfo';
-import { readStream, type StreamRecord } from './streamLines';
+import { readStream, withoutStrayOffsets, type StreamRecord } from './streamLines';
 import { fields } from './values';
 import { findZeroUtc } from './zeroTime';
 
@@ -43,7 +43,7 @@ export function* interleave<Topic extends string>(
 ): Generator<[Topic, StreamRecord], void> {
   const readers = topics.map((topic) => {
     const stream = topic === 'TimingData' ? streams.TimingData?.trim() || streams[SPARE_TIMING_TOPIC] : streams[topic];
-    const records = readStream(stream ?? '', onSkip);
+    const records = withoutStrayOffsets(readStream(stream ?? '', onSkip));
     return { topic, records, next: records.next().value };
   });
   for (;;) {
@@ -59,15 +59,15 @@ export function* interleave<Topic extends string>(
 
 /**
  * Decodes a session's streams, handing each chunk to `onChunk` once it is complete and keeping none.
- * `session` is the header where the caller knows it; otherwise it is read from `SessionInfo`.
+ * The header and the UTC time of offset 0 are read from the streams, unless the caller knows them.
  */
 export function decodeSession(
   streams: SessionStreams,
   inflate: Inflate,
   onChunk: (chunk: Chunk) => void,
   session: SessionHeader = headerOf(streams.SessionInfo ?? ''),
+  zeroUtcMs: number = findZeroUtc(streams, inflate) ?? Date.parse(session.start),
 ): DecodedSession {
-  const zeroUtcMs = findZeroUtc(streams, inflate) ?? Date.parse(session.start);
   const decoder = new FeedDecoder({ type: session.type, zeroUtcMs, inflate });
   const timeline = new Timeline();
   const published = new Set<SessionTopic | null>();
@@ -84,11 +84,14 @@ export function decodeSession(
   timeline.append(decoder.read('', null, 0));
   for (const [topic, { offsetMs, data }] of interleave(streams, FEED_TOPICS, () => tornLines++)) {
     const batch = decoder.read(topic, data, offsetMs);
+    if (decoder.refusal) throw decoder.refusal;
     timeline.append(batch);
     const hollow = topic === 'Position.z' && !batch.positions.some(([, cars]) => Object.keys(cars).length > 0);
     if (!hollow) published.add(TOPIC_PROVIDES[topic]);
     sealUpTo(Math.floor((batch.offsetMs - MAX_SAMPLE_SKEW_MS) / CHUNK_MS));
+    if (decoder.closed) break;
   }
+  timeline.append(decoder.finish());
   sealUpTo(chunkIndexAt(timeline.endMs) + 1);
   if (published.has('timing')) published.add('pitStops');
 

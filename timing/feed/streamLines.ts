@@ -1,5 +1,7 @@
 /** Eight times a nine-hour test day. */
 export const MAX_OFFSET_MS = 72 * 3_600_000;
+/** The longest real lines, which state a whole topic, have under 50,000 characters. */
+const MAX_LINE_LENGTH = 1_000_000;
 
 const OFFSET = /^(?:(\d)\.)?(\d{1,2}):([0-5]\d):([0-5]\d)(?:\.(\d{1,3}))?/;
 
@@ -37,9 +39,24 @@ export function* readStream(stream: string, onSkip?: () => void): Generator<Stre
   }
 }
 
+/** A record stamped later than both its neighbours would hold back all that follow, so it takes the next one's time. */
+export function* withoutStrayOffsets(records: Iterable<StreamRecord>): Generator<StreamRecord, void> {
+  let held: StreamRecord | undefined;
+  let reachedMs = 0;
+  for (const next of records) {
+    if (held) {
+      if (next.offsetMs >= reachedMs) held.offsetMs = Math.min(held.offsetMs, next.offsetMs);
+      reachedMs = Math.max(reachedMs, held.offsetMs);
+      yield held;
+    }
+    held = next;
+  }
+  if (held) yield held;
+}
+
 function readLine(line: string): StreamRecord | null {
   const parts = OFFSET.exec(line);
-  if (!parts) return null;
+  if (!parts || line.length > MAX_LINE_LENGTH) return null;
   const offsetMs = offsetOf(parts);
   try {
     return offsetMs > MAX_OFFSET_MS ? null : { offsetMs, data: JSON.parse(line.slice(parts[0].length)) };

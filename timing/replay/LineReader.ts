@@ -9,12 +9,7 @@ interface Cursor {
 }
 
 /** A line after its patches from `from` up to `to`. */
-export function patched(
-  line: TimingLine | null,
-  { patches }: LineHistory,
-  from: number,
-  to: number,
-): TimingLine | null {
+function patched(line: TimingLine | null, { patches }: LineHistory, from: number, to: number): TimingLine | null {
   if (from === to) return line;
   let result = line && { ...line };
   for (let at = from; at < to; at++) {
@@ -22,6 +17,15 @@ export function patched(
     result = patch ? Object.assign(result ?? ({} as TimingLine), patch) : null;
   }
   return result;
+}
+
+/** Gives `next` the lines that `chunk` ends on, as its checkpoints. */
+export function carryLines(chunk: Chunk, next: Chunk): Chunk {
+  chunk.lines.forEach((history, car) => {
+    const checkpoint = patched(history.checkpoint, history, 0, history.patches.length);
+    if (checkpoint) next.lines.set(car, { checkpoint, times: [], patches: [] });
+  });
+  return next;
 }
 
 /** A checkpoint repeats the line that the chunk before ended on, in objects of its own. */

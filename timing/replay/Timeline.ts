@@ -2,7 +2,7 @@ import type { FeedBatch, JournalEntry, JournalValues, SampleFrame } from '../mod
 import type { CarPosition, CarSample, PositionSample, SessionClock, SessionState, Stint } from '../model/session';
 import { chunkIndexAt, emptyChunk, type Chunk } from './chunk';
 import { Journal } from './Journal';
-import { LineReader, patched } from './LineReader';
+import { carryLines, LineReader } from './LineReader';
 import type { ReplayManifest } from './manifest';
 import { interpolatePosition, SAMPLE_REACH_MS } from './motion';
 import { carFrom, positionFrom } from './readings';
@@ -168,14 +168,7 @@ export class Timeline {
   private advanceTo(offsetMs: number): Chunk {
     let chunk = this.openChunk(chunkIndexAt(this.endMs));
     this.endMs = Math.max(this.endMs, offsetMs);
-    while (chunk.index < chunkIndexAt(this.endMs)) {
-      const next = this.openChunk(chunk.index + 1);
-      chunk.lines.forEach((history, car) => {
-        const checkpoint = patched(history.checkpoint, history, 0, history.patches.length);
-        if (checkpoint) next.lines.set(car, { checkpoint, times: [], patches: [] });
-      });
-      chunk = next;
-    }
+    while (chunk.index < chunkIndexAt(this.endMs)) chunk = carryLines(chunk, this.openChunk(chunk.index + 1));
     return chunk;
   }
 

@@ -32,10 +32,14 @@ export const emptyChunk = (index: number): Chunk => ({
   cars: emptyTable(CAR_CHANNELS),
 });
 
-/** A version byte and the length of the JSON head, which the columns of samples follow. */
-const PREFIX_BYTES = 5;
+export const CHUNK_PARTS = ['lines', 'positions', 'cars'] as const;
+export type ChunkPart = (typeof CHUNK_PARTS)[number];
+
+const WORD_BYTES = 4;
+/** A version byte and the chunk's index, which the three parts follow. */
+const PREFIX_BYTES = 1 + WORD_BYTES;
 /** x, y and z keep their speed from one sample to the next; telemetry does not. */
-const [MOVING_POSITION_CHANNELS, MOVING_CAR_CHANNELS] = [3, 0];
+const MOVING_CHANNELS = { positions: 3, cars: 0 };
 
 const isObjectOrNull = (value: unknown): boolean => typeof value === 'object';
 const stepsSchema = z.custom<number[]>((steps) => Array.isArray(steps) && steps.every((step) => step >= 0));
@@ -43,36 +47,49 @@ const tableSchema = z.tuple([
   stepsSchema.refine((steps) => steps.length <= MAX_TABLE_ROWS),
   z.array(z.string()).max(MAX_TABLE_CARS),
 ]);
-const headSchema = z.object({
-  index: z.int().nonnegative(),
-  lines: z.array(
-    z.tuple([
-      z.string(),
-      z.custom<TimingLine | null>(isObjectOrNull),
-      stepsSchema,
-      z.custom<LinePatch[]>((patches) => Array.isArray(patches) && patches.every(isObjectOrNull)),
-    ]),
-  ),
-  positions: tableSchema,
-  cars: tableSchema,
-});
+const linesSchema = z.array(
+  z.tuple([
+    z.string(),
+    z.custom<TimingLine | null>(isObjectOrNull),
+    stepsSchema,
+    z.custom<LinePatch[]>((patches) => Array.isArray(patches) && patches.every(isObjectOrNull)),
+  ]),
+);
 
-export function encodeChunk({ index, lines, positions, cars }: Chunk): Uint8Array {
-  const steps = (times: number[]): number[] => times.map((time, at) => time - (times[at - 1] ?? index * CHUNK_MS));
-  const outline = (table: SampleTable): [number[], string[]] => [steps(table.times), [...table.cars.keys()]];
-  const head: z.infer<typeof headSchema> = {
-    index,
-    lines: [...lines].map(([car, { checkpoint, times, patches }]) => [car, checkpoint, steps(times), patches]),
-    positions: outline(positions),
-    cars: outline(cars),
-  };
+const viewOf = (bytes: Uint8Array): DataView => new DataView(bytes.buffer, bytes.byteOffset, bytes.length);
+
+/** The length of a JSON head, the head, then the columns of samples if the part has any. */
+export function encodePart(chunk: Chunk, part: ChunkPart): Uint8Array {
+  const steps = (times: number[]): number[] =>
+    times.map((time, at) => time - (times[at - 1] ?? chunk.index * CHUNK_MS));
+  const head =
+    part === 'lines'
+      ? [...chunk.lines].map(([car, { checkpoint, times, patches }]) => [car, checkpoint, steps(times), patches])
+      : [steps(chunk[part].times), [...chunk[part].cars.keys()]];
   const json = new TextEncoder().encode(JSON.stringify(head));
-  const bytes = new Uint8Array(PREFIX_BYTES + json.length + encodedSizeBound(positions) + encodedSizeBound(cars));
+  const headEnd = WORD_BYTES + json.length;
+  const bytes = new Uint8Array(headEnd + (part === 'lines' ? 0 : encodedSizeBound(chunk[part])));
+  viewOf(bytes).setUint32(0, json.length);
+  bytes.set(json, WORD_BYTES);
+  return part === 'lines' ? bytes : bytes.slice(0, writeColumns(chunk[part], MOVING_CHANNELS[part], bytes, headEnd));
+}
+
+/** A chunk's bytes, from its encoded parts in the order of `CHUNK_PARTS`. */
+export function joinParts(index: number, parts: readonly Uint8Array[]): Uint8Array {
+  const bytes = new Uint8Array(parts.reduce((length, part) => length + part.length, PREFIX_BYTES));
   bytes[0] = REPLAY_VERSION;
-  new DataView(bytes.buffer).setUint32(1, json.length);
-  bytes.set(json, PREFIX_BYTES);
-  const positionsEnd = writeColumns(positions, MOVING_POSITION_CHANNELS, bytes, PREFIX_BYTES + json.length);
-  return bytes.slice(0, writeColumns(cars, MOVING_CAR_CHANNELS, bytes, positionsEnd));
+  viewOf(bytes).setUint32(1, index);
+  let end = PREFIX_BYTES;
+  for (const part of parts) {
+    bytes.set(part, end);
+    end += part.length;
+  }
+  return bytes;
+}
+
+export function encodeChunk(chunk: Chunk): Uint8Array {
+  const parts = CHUNK_PARTS.map((part) => encodePart(chunk, part));
+  return joinParts(chunk.index, parts);
 }
 
 /** Throws when the bytes are of another version, cut short or damaged. */
@@ -80,25 +97,35 @@ export function decodeChunk(bytes: Uint8Array): Chunk {
   if (bytes.length < PREFIX_BYTES || bytes[0] !== REPLAY_VERSION) {
     throw new TypeError(`This is not a replay chunk of format ${REPLAY_VERSION}`);
   }
-  const headEnd = PREFIX_BYTES + new DataView(bytes.buffer, bytes.byteOffset).getUint32(1);
-  const head = headSchema.parse(JSON.parse(new TextDecoder().decode(bytes.subarray(PREFIX_BYTES, headEnd))));
-  const timesOf = (steps: number[]): number[] => {
-    let time = head.index * CHUNK_MS;
-    return steps.map((step) => (time += step));
-  };
-  const tableOf = ([steps, cars]: [number[], string[]], channels: number): SampleTable => ({
-    channels,
-    times: timesOf(steps),
-    cars: new Map(cars.map((car) => [car, new Int32Array(steps.length * channels)])),
-  });
-  const positions = tableOf(head.positions, POSITION_CHANNELS);
-  const cars = tableOf(head.cars, CAR_CHANNELS);
-  const positionsEnd = readColumns(positions, MOVING_POSITION_CHANNELS, bytes, headEnd);
-  if (readColumns(cars, MOVING_CAR_CHANNELS, bytes, positionsEnd) !== bytes.length) {
-    throw new RangeError(`Replay chunk ${head.index} is cut short or damaged`);
+  const index = viewOf(bytes).getUint32(1);
+  const damaged = (): RangeError => new RangeError(`Replay chunk ${index} is cut short or damaged`);
+  let next = PREFIX_BYTES;
+
+  function readHead<Head>(schema: z.ZodType<Head>): Head {
+    const start = next + WORD_BYTES;
+    if (start > bytes.length || (next = start + viewOf(bytes).getUint32(next)) > bytes.length) throw damaged();
+    return schema.parse(JSON.parse(new TextDecoder().decode(bytes.subarray(start, next))));
   }
+  function timesOf(steps: number[]): number[] {
+    let time = index * CHUNK_MS;
+    return steps.map((step) => (time += step));
+  }
+  function readTable(channels: number, moving: number): SampleTable {
+    const [steps, cars] = readHead(tableSchema);
+    const rows = new Map(cars.map((car) => [car, new Int32Array(steps.length * channels)]));
+    const table = { channels, times: timesOf(steps), cars: rows };
+    next = readColumns(table, moving, bytes, next);
+    return table;
+  }
+
   const lines = new Map(
-    head.lines.map(([car, checkpoint, steps, patches]) => [car, { checkpoint, times: timesOf(steps), patches }]),
+    readHead(linesSchema).map(([car, checkpoint, steps, patches]) => [
+      car,
+      { checkpoint, times: timesOf(steps), patches },
+    ]),
   );
-  return { index: head.index, lines, positions, cars };
+  const positions = readTable(POSITION_CHANNELS, MOVING_CHANNELS.positions);
+  const cars = readTable(CAR_CHANNELS, MOVING_CHANNELS.cars);
+  if (next !== bytes.length) throw damaged();
+  return { index, lines, positions, cars };
 }

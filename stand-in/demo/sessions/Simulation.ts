@@ -61,10 +61,11 @@ export abstract class Simulation {
   /** The cars as they now stand. */
   abstract get order(): readonly Car[];
 
-  /** Yields the lines of each step. Position and telemetry cost the most, and change nothing else. */
-  *run(withSamples: boolean): Generator<FeedLine[], void> {
+  /** Yields the lines of each step. If they are not `heard`, most are spared, and the outcome is the same. */
+  *run(heard: boolean): Generator<FeedLine[], void> {
     const { feed, cars } = this;
-    const sampler = withSamples ? new Sampler(feed) : null;
+    feed.heard = heard;
+    const sampler = heard ? new Sampler(feed) : null;
     const passages: [offsetMs: number, car: Car, passage: Passage][] = [];
     const listeners = cars.map((car) => (passage: Passage, at: number) => void passages.push([at, car, passage]));
     while (!this.over) {

@@ -70,8 +70,8 @@ export class Board {
     return fields(fields(this.feed.read('TimingData').Lines)[car.number]);
   }
 
-  show(car: Car, patch: object): void {
-    this.feed.update('TimingData', { Lines: { [car.number]: patch } });
+  show(car: Car, patch: object, ...path: (string | number)[]): void {
+    this.feed.update('TimingData', patch, ['Lines', car.number, ...path]);
   }
 
   is(car: Car, condition: keyof Conditions): boolean {

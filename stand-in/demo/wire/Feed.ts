@@ -5,10 +5,15 @@ type Container = Record<string, unknown>;
 
 const isContainer = (value: unknown): value is Container => typeof value === 'object' && value !== null;
 
+type Path = readonly (string | number)[];
+
+const partAt = (whole: unknown, path: Path): unknown => path.reduce((holder, key) => fields(holder)[key], whole);
+const nestedAt = (part: object, path: Path): object => path.reduceRight((inner, key) => ({ [key]: inner }), part);
+
 /** Writes `patch` into `state`, and returns the part of it that was news. `undefined` deletes a field. */
 function applyNews(state: Container, patch: Container): Container | undefined {
   let news: Container | undefined;
-  for (const key in patch) {
+  for (const key of Array.isArray(patch) ? patch.keys() : Object.keys(patch)) {
     const value = patch[key];
     const known = state[key];
     if (value === known) continue;
@@ -30,6 +35,8 @@ function applyNews(state: Container, patch: Container): Container | undefined {
 /** The feed of one session. Like the real one, it sends only what changed, and patches lists by index. */
 export class Feed {
   nowMs = 0;
+  /** False when only the final state is wanted. */
+  heard = true;
   /** Each topic's merged state, which at the end is its keyframe. */
   readonly topics: Record<string, Container> = {};
   private readonly lines: FeedLine[] = [];
@@ -49,19 +56,17 @@ export class Feed {
     return fields(this.topics[topic]);
   }
 
-  update(topic: string, patch: object): void {
-    const news = applyNews((this.topics[topic] ??= {}), patch as Container);
-    if (news) this.send(topic, news);
+  /** Patches a topic, or the part of it at `path`, which must exist. */
+  update(topic: string, patch: object, path: Path = []): void {
+    const news = applyNews(partAt((this.topics[topic] ??= {}), path) as Container, patch as Container);
+    if (news && this.heard) this.send(topic, nestedAt(news, path));
   }
 
   /** Adds an entry to the list at `path`. A list starts as an array. */
-  append(topic: string, path: string[], entry: object): void {
-    const list = path.reduce<unknown>((holder, key) => fields(holder)[key], this.topics[topic]);
+  append(topic: string, path: Path, entry: object): void {
+    const list = partAt(this.topics[topic], path);
     const addition: object = Array.isArray(list) ? { [list.length]: entry } : [entry];
-    this.update(
-      topic,
-      path.reduceRight((inner, key) => ({ [key]: inner }), addition),
-    );
+    this.update(topic, nestedAt(addition, path));
   }
 
   /** For topics that repeat themselves in full. */

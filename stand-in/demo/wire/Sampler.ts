@@ -14,10 +14,12 @@ const GEAR_TOPS = [85, 120, 155, 190, 225, 260, 295, 340];
 const SHIFT_RPM = 11_900;
 const IDLE_RPM = 4200;
 
+const tenths = (metres: number): number => Math.round(metres * 10) | 0;
+
 /** Samples are written as text, which is several times quicker than building half a million objects. */
 function positionEntry(number: string | number, vehicle: Vehicle | null): string {
-  const [x, y, z] = vehicle?.point.map((metres) => Math.round(metres * 10)) ?? [0, 0, 0];
-  return `"${number}":{"Status":"OnTrack","X":${x},"Y":${y},"Z":${z}}`;
+  const [x, y, z] = vehicle?.point ?? [0, 0, 0];
+  return `"${number}":{"Status":"OnTrack","X":${tenths(x)},"Y":${tenths(y)},"Z":${tenths(z)}}`;
 }
 
 function pedals({ engine, speed, acceleration }: Car): [throttle: number, brake: number] {
@@ -39,7 +41,9 @@ function channelsEntry(car: Car): string {
   return `"${car.number}":{"Channels":{${channels}}}`;
 }
 
-const compress = (json: string): string => deflateRawSync(json).toString('base64');
+/** A batch is a few kilobytes, for which setting up the default window costs more than compressing does. */
+const QUICKLY = { level: 1, windowBits: 12, memLevel: 5 };
+const compress = (json: string): string => deflateRawSync(json, QUICKLY).toString('base64');
 
 /** Writes the position and telemetry topics: uneven samples, sent in compressed batches about once a second. */
 export class Sampler {

@@ -63,7 +63,7 @@ export class Timekeeper {
 
     if (place === 0) this.board.show(car, { Sectors: UNREACHED_SECTORS });
     const Status = this.segmentStatus(car, place, watch.segmentMs);
-    this.board.show(car, { Sectors: { [role.sector]: { Segments: { [role.segment]: { Status } } } } });
+    this.board.show(car, { Status }, 'Sectors', role.sector, 'Segments', role.segment);
     watch.segmentMs = nowMs;
     if (!role.endsSector) {
       if (place + 1 === car.circuit.speedTrap) this.board.show(car, { Speeds: this.speed(car, 'ST') });
@@ -83,7 +83,7 @@ export class Timekeeper {
       watch.lapMs = nowMs;
     }
     this.board.show(car, { Sectors, Speeds, ...lap });
-    if (time.Value) this.board.show(car, { Sectors: { [sector]: { PreviousValue: time.Value } } });
+    if (time.Value) this.board.show(car, { PreviousValue: time.Value }, 'Sectors', sector);
   }
 
   /** Publishes a car's best lap of the session. It can get slower, or go, when a lap is deleted. */
