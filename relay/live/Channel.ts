@@ -8,7 +8,7 @@ import { HubLink } from './HubLink';
 import type { LiveLimits } from './limits';
 import { Recorder } from './Recorder';
 import type { Recording } from './Recording';
-import { tell, type Viewer } from './Viewer';
+import { serialise, tell, type Viewer } from './Viewer';
 
 const PUBLIC_TOPICS = [
   'Heartbeat',
@@ -32,6 +32,8 @@ export class Channel {
     onDoubt: () => this.link.renew(),
   });
   private outbox: FeedBatch[] = [];
+  /** A recent welcome with no gated data, and the batches since: a crowd that joins at once shares them. */
+  private catchUp: Buffer[] | null = null;
   private hub: HubState = 'connecting';
   private leftAt = -Infinity;
   private heardAt: number | null = null;
@@ -45,7 +47,7 @@ export class Channel {
     const onMalformed = () => recorder.skip();
     this.gated = new GatedFeeds(origin, limits, onMalformed);
     this.link = new HubLink(
-      { origin, limits, token: null, topics: PUBLIC_TOPICS },
+      { origin, limits, token: null, topics: PUBLIC_TOPICS, expectsData: () => recorder.recording?.streaming ?? false },
       {
         onSnapshot: (topics) => {
           this.heardAt = performance.now();
@@ -82,7 +84,11 @@ export class Channel {
     this.viewers.set(viewer, feed);
     if (joined) tell([viewer], { type: 'access', access: typeof joined === 'object' ? joined.access : joined });
     tell([viewer], this.status());
-    if (this.recorder.recording) tell([viewer], this.recorder.recording.welcomeFor(feed?.tape));
+    const { recording } = this.recorder;
+    if (!recording) return;
+    if (feed) return tell([viewer], recording.welcomeFor(feed.tape));
+    this.catchUp ??= [serialise(recording.welcomeFor(undefined))];
+    for (const text of this.catchUp) viewer.write(text);
   }
 
   leave(viewer: Viewer): void {
@@ -125,13 +131,15 @@ export class Channel {
   }
 
   private tick(): void {
-    this.gated.checkExpiry();
+    this.catchUp = null;
+    this.gated.tick();
     if (this.hub === 'connected' && this.heardIn(STALE_AFTER_MS)) this.recorder.tick();
     tell(this.viewers.keys(), this.status());
   }
 
   private welcomeAll(recording: Recording): void {
     this.outbox = [];
+    this.catchUp = null;
     this.gated.follow(recording);
     tell(this.viewers.keys(), this.status());
     // Every token's tape is still empty.
@@ -144,6 +152,9 @@ export class Channel {
   }
 
   private flush(): void {
-    if (this.outbox.length > 0) tell(this.viewers.keys(), { type: 'batches', batches: this.outbox.splice(0) });
+    if (this.outbox.length === 0) return;
+    const text = serialise({ type: 'batches', batches: this.outbox.splice(0) });
+    this.catchUp?.push(text);
+    for (const viewer of this.viewers.keys()) viewer.write(text);
   }
 }

@@ -1,7 +1,7 @@
 import { fields, instant } from '../../timing/feed/values';
 
 /** Longer than a day of testing. */
-const LONGEST_SESSION_MS = 16 * 3_600_000;
+export const LONGEST_SESSION_MS = 16 * 3_600_000;
 /** A timestamp this far ahead of the clock is believed only once the next one agrees. */
 const LEAP_MS = 60_000;
 const HEARTBEAT_LEAD_MS = 2000;

@@ -13,6 +13,14 @@ export const SUBSCRIBER_TOPICS = ['Position.z', 'CarData.z', 'ChampionshipPredic
 /** The heartbeat keeps the link alive for a free account, which gets little else. */
 const TOPICS = [...SUBSCRIBER_TOPICS, 'TeamRadio', 'SessionInfo', 'Heartbeat'];
 
+interface GatedHub {
+  origin: string;
+  limits: LiveLimits;
+  onMalformed(): void;
+  /** Takes a turn at opening a connection, if one is left. */
+  takeTurn(): boolean;
+}
+
 /** What one token opens, for the viewers who sent that token and nobody else. */
 export class GatedFeed {
   readonly viewers = new Set<Viewer>();
@@ -24,11 +32,12 @@ export class GatedFeed {
   private link: HubLink | null = null;
   private recording: Recording | null = null;
 
-  constructor(
-    private readonly origin: string,
-    private readonly limits: LiveLimits,
-    private readonly onMalformed: () => void,
-  ) {}
+  constructor(private readonly hub: GatedHub) {}
+
+  /** Nobody is watching with a token that still stands. */
+  get idle(): boolean {
+    return this.token === null;
+  }
 
   join(viewer: Viewer, token: SubscriptionToken): void {
     if (this.access === 'refused') this.access = 'pending';
@@ -52,8 +61,9 @@ export class GatedFeed {
     this.connect();
   }
 
-  checkExpiry(): void {
+  tick(): void {
     if (this.token && this.token.expiresAt <= Date.now()) this.refuse();
+    else this.connect();
   }
 
   private refuse(): void {
@@ -74,14 +84,15 @@ export class GatedFeed {
   }
 
   private connect(): void {
-    const { origin, limits, token, recording, tape } = this;
-    if (this.link || !token || !recording || !tape) return;
+    const { token, recording, tape } = this;
+    const { origin, limits, onMalformed, takeTurn } = this.hub;
+    if (this.link || !token || !recording || !tape || !takeTurn()) return;
     // The two connections do not change session at the same instant.
     let sessionKey: unknown;
     const inStep = () => sessionKey === recording.session.key;
 
     this.link = new HubLink(
-      { origin, limits, token: token.value, topics: TOPICS },
+      { origin, limits, token: token.value, topics: TOPICS, expectsData: () => recording.streaming },
       {
         onSnapshot: (topics) => {
           sessionKey = fields(topics.SessionInfo).Key;
@@ -95,7 +106,7 @@ export class GatedFeed {
           this.send([tape.read(topic, data, tape.clock.stamp(utcMs))]);
           if (SUBSCRIBER_TOPICS.includes(topic)) this.announce('granted');
         },
-        onMalformed: this.onMalformed,
+        onMalformed,
         onFault: (fault) => fault === 'tokenRefused' && this.refuse(),
       },
     );

@@ -13,6 +13,8 @@ const digestOf = (token: string): string => createHash('sha256').update(token).d
 export class GatedFeeds {
   private readonly feeds = new Map<string, GatedFeed>();
   private recording: Recording | null = null;
+  /** Connections opened lately. An app stuck in a loop must not get the relay's address blocked. */
+  private turnsTaken = 0;
 
   constructor(
     private readonly origin: string,
@@ -37,22 +39,30 @@ export class GatedFeeds {
   follow(recording: Recording | null): void {
     this.recording = recording;
     for (const [digest, feed] of this.feeds) {
-      if (feed.viewers.size === 0) this.feeds.delete(digest);
+      if (feed.idle) this.feeds.delete(digest);
       else feed.follow(recording);
     }
   }
 
-  checkExpiry(): void {
-    for (const feed of this.feeds.values()) feed.checkExpiry();
+  tick(): void {
+    this.turnsTaken = Math.max(0, this.turnsTaken - 1);
+    for (const feed of this.feeds.values()) feed.tick();
   }
+
+  private readonly takeTurn = (): boolean => {
+    if (this.turnsTaken >= this.limits.tokenBurst) return false;
+    this.turnsTaken++;
+    return true;
+  };
 
   private open(digest: string): GatedFeed | undefined {
     if (this.feeds.size >= this.limits.tokens) {
-      const idle = [...this.feeds].find(([, feed]) => feed.viewers.size === 0);
+      const idle = [...this.feeds].find(([, feed]) => feed.idle);
       if (!idle) return undefined;
       this.feeds.delete(idle[0]);
     }
-    const feed = new GatedFeed(this.origin, this.limits, this.onMalformed);
+    const { origin, limits, onMalformed, takeTurn } = this;
+    const feed = new GatedFeed({ origin, limits, onMalformed, takeTurn });
     feed.follow(this.recording);
     this.feeds.set(digest, feed);
     return feed;

@@ -1,7 +1,7 @@
 import { setTimeout as sleep } from 'node:timers/promises';
 import { z } from 'zod';
 import { instant } from '../../timing/feed/values';
-import { hubSocket } from './hubSocket';
+import { admitsAnonymous, hubSocket } from './hubSocket';
 import type { LiveLimits } from './limits';
 
 type LinkFault = 'tokenRefused' | 'addressBlocked' | 'upstreamTimeout' | 'upstreamFailed';
@@ -12,7 +12,7 @@ interface LinkEvents {
   /** `utcMs` is NaN where the timestamp cannot be read. */
   onUpdate(topic: string, data: unknown, utcMs: number): void;
   onMalformed(): void;
-  /** The link tries again by itself, until it is closed. */
+  /** The link tries again by itself, until it is closed. A routine cut that it mends at once is no fault. */
   onFault(fault: LinkFault): void;
 }
 
@@ -21,10 +21,14 @@ interface LinkOptions {
   token: string | null;
   topics: readonly string[];
   limits: LiveLimits;
+  /** False between sessions, when silence is to be expected. */
+  expectsData(): boolean;
 }
 
-/** A connection that lasted this many first waits was sound, so the next one need not wait long. */
+/** A connection that lasted this many first waits was sound, so the next one need not wait. */
 const STEADY_RETRIES = 10;
+/** SignalR's own limit, 30 s, is shorter than the hub's quiet spells. */
+const NO_PING_MS = 90_000;
 
 const snapshotSchema = z.record(z.string(), z.unknown());
 
@@ -33,6 +37,7 @@ export class HubLink {
   private readonly closing = new AbortController();
   private hangUp = (): void => {};
   private renewal: NodeJS.Timeout | undefined;
+  private wasSingledOut = false;
 
   constructor(
     private readonly options: LinkOptions,
@@ -48,54 +53,73 @@ export class HubLink {
 
   /** Connects again shortly, for a fresh snapshot. The wait keeps a hub that stays wrong from being hammered. */
   renew(): void {
-    this.renewal ??= setTimeout(this.hangUp, this.options.limits.firstRetryMs * STEADY_RETRIES);
+    this.renewal ??= setTimeout(this.hangUp, this.options.limits.firstRetryMs * (STEADY_RETRIES + 1));
   }
 
   private async run(): Promise<void> {
     const { signal } = this.closing;
     const { firstRetryMs, longestRetryMs } = this.options.limits;
-    for (let waitMs = firstRetryMs; !signal.aborted; waitMs = Math.min(waitMs * 2, longestRetryMs)) {
-      const { fault, heardForMs } = await this.listen();
+    let waitMs = firstRetryMs;
+    while (!signal.aborted) {
+      const { ending, steady } = await this.listen();
+      const fault = await this.blame(ending);
       if (signal.aborted) return;
-      if (heardForMs > firstRetryMs * STEADY_RETRIES) waitMs = firstRetryMs;
+      if (steady) waitMs = firstRetryMs;
+      if (steady && fault === 'upstreamFailed') continue;
       this.events.onFault(fault);
       await sleep(waitMs, undefined, { signal }).catch(() => {});
+      waitMs = Math.min(waitMs * 2, longestRetryMs);
     }
   }
 
+  /** A 403 means a blocked address, unless the hub twice turns the token away while it lets others in. */
+  private async blame(ending: LinkFault): Promise<LinkFault> {
+    const { origin, token } = this.options;
+    const singledOut = ending === 'addressBlocked' && token !== null && (await admitsAnonymous(origin));
+    const again = singledOut && this.wasSingledOut;
+    this.wasSingledOut = singledOut;
+    return again ? 'tokenRefused' : ending;
+  }
+
   /** Follows one connection to its end. */
-  private listen(): Promise<{ fault: LinkFault; heardForMs: number }> {
-    const { origin, token, topics, limits } = this.options;
+  private listen(): Promise<{ ending: LinkFault; steady: boolean }> {
+    const { origin, token, topics, limits, expectsData } = this.options;
     const { events } = this;
     return new Promise((resolve) => {
       let subscribedAt: number | null = null;
+      let heardAt = 0;
       let ended = false;
       // An update in the snapshot's own frame is handed over before the snapshot's promise settles.
       const early: unknown[][] = [];
 
-      const end = (fault: LinkFault = 'upstreamFailed') => {
+      const end = (ending: LinkFault = 'upstreamFailed') => {
         if (ended) return;
         ended = true;
         clearTimeout(silence);
         clearTimeout(this.renewal);
+        const steady = subscribedAt !== null && performance.now() - subscribedAt > limits.firstRetryMs * STEADY_RETRIES;
+        resolve({ ending, steady });
         this.renewal = undefined;
         socket.stop().catch(() => {});
-        resolve({ fault, heardForMs: subscribedAt === null ? 0 : performance.now() - subscribedAt });
       };
       const hangUp = () => end();
       const deliver = ([topic, data, utc]: unknown[]) => {
         if (typeof topic !== 'string' || data === undefined) return events.onMalformed();
+        heardAt = performance.now();
         silence.refresh();
         if (topics.includes(topic)) events.onUpdate(topic, data, instant(utc) ?? NaN);
       };
 
-      const silence = setTimeout(() => end('upstreamTimeout'), limits.silenceMs);
+      const silence = setTimeout(() => {
+        if (subscribedAt === null || expectsData()) end('upstreamTimeout');
+        else if (performance.now() - heardAt > limits.idleSilenceMs) end();
+        else silence.refresh();
+      }, limits.silenceMs);
       const socket = hubSocket(origin, token, {
         onMalformed: () => events.onMalformed(),
         onRefusal: (status) => end(faultOf(status, token)),
       });
-      // The watchdog above decides; SignalR's own limit is shorter than the hub's quiet spells.
-      socket.serverTimeoutInMilliseconds = limits.silenceMs * 2;
+      socket.serverTimeoutInMilliseconds = NO_PING_MS;
       socket.on('feed', (...update: unknown[]) => {
         if (ended) return;
         if (subscribedAt === null) early.push(update);
@@ -109,7 +133,7 @@ export class HubLink {
         const snapshot = snapshotSchema.parse(await socket.invoke('Subscribe', topics));
         if (ended) return;
         events.onSnapshot(Object.fromEntries(Object.entries(snapshot).filter(([topic]) => topics.includes(topic))));
-        subscribedAt = performance.now();
+        subscribedAt = heardAt = performance.now();
         early.splice(0).forEach(deliver);
       };
       subscribe().catch(hangUp);
@@ -117,7 +141,7 @@ export class HubLink {
   }
 }
 
-/** The sport answers 403 to a blocked address before it looks at the token, so only a 401 condemns one. */
+/** The sport answers 403 to a blocked address before it looks at the token. */
 function faultOf(status: number, token: string | null): LinkFault {
   if (status === 401 && token !== null) return 'tokenRefused';
   return status === 403 ? 'addressBlocked' : 'upstreamFailed';

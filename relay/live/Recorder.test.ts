@@ -71,7 +71,7 @@ describe('the recorder', () => {
   });
 
   it('clears everything and restarts the clock when the session changes on one connection (pitfall 13)', () => {
-    const { recorder, copy, now } = record();
+    const { recorder, copy, now, onDoubt } = record();
     recorder.snapshot(snapshotAt(0));
     recorder.update('SessionInfo', { ArchiveStatus: { Status: 'Generating' } }, utc(50));
     expect(texts(now())).toEqual(['GREEN']);
@@ -80,6 +80,7 @@ describe('the recorder', () => {
     recorder.update('ExtrapolatedClock', { Remaining: '01:00:00' }, utc(14 * 86_400 + 3));
     expect(copy().session.key).toBe(2);
     expect(now()).toMatchObject({ offsetMs: 3000, lines: [], messages: [], clock: { remaining: 3_600_000 } });
+    expect(onDoubt).toHaveBeenCalledOnce();
   });
 
   it('stops the clock once the session is over (pitfall 13)', () => {
@@ -102,6 +103,20 @@ describe('the recorder', () => {
     expect(recorder.recording.streaming).toBe(false);
     recorder.update('WeatherData', { AirTemp: '20' }, utc(86_420));
     expect(recorder.recording.streaming).toBe(true);
+  });
+
+  it('does not take a session for live on the eve of its start', () => {
+    const { recorder } = record();
+    recorder.snapshot(snapshotAt(-36_000, { SessionStatus: { Status: 'Inactive' } }));
+    expect(recorder.recording.streaming).toBe(false);
+  });
+
+  it('records anew a session that is put off to the next day', () => {
+    const { recorder, now } = record();
+    recorder.snapshot(snapshotAt(0));
+    recorder.snapshot(snapshotAt(72_000));
+    recorder.update('WeatherData', { AirTemp: '20' }, utc(72_005));
+    expect(now()).toMatchObject({ offsetMs: 5000, weather: { airTemp: 20 } });
   });
 
   it('sets a stale snapshot aside, keeps the history and asks for another', () => {

@@ -2,7 +2,7 @@ import { mergeDelta } from '../../timing/feed/merge';
 import { readSessionInfo } from '../../timing/feed/sessionInfo';
 import type { SessionHeader } from '../../timing/model/calendar';
 import type { FeedBatch } from '../../timing/model/events';
-import { snapshotUtc } from './FeedClock';
+import { LONGEST_SESSION_MS, snapshotUtc } from './FeedClock';
 import { Recording } from './Recording';
 import { changesNothing } from './Tape';
 
@@ -42,17 +42,22 @@ export class Recorder {
   }
 
   snapshot(topics: Topics): void {
-    const behind = this.recording !== null && snapshotUtc(topics) < this.recording.tape.clock.utcMs - BEHIND_MS;
+    const utcMs = snapshotUtc(topics);
+    const clock = this.recording?.tape.clock;
+    const behind = clock !== undefined && utcMs < clock.utcMs - BEHIND_MS;
     this.suspect = behind ? topics : null;
-    if (!behind) this.adopt(topics, false);
+    // A session that is put off to the next day keeps its key.
+    if (!behind) this.adopt(topics, clock !== undefined && utcMs > clock.zeroUtcMs + LONGEST_SESSION_MS);
   }
 
   update(topic: string, data: unknown, utcMs: number): void {
     this.weigh(utcMs);
     if (topic === 'SessionInfo') {
       const session = this.readHeader(this.sessionInfo, data);
-      if (session && this.begins(session, utcMs || Date.now(), false)) this.events.onRecording(this.recording!);
-      return;
+      if (!session || !this.begins(session, utcMs || Date.now(), false)) return;
+      this.events.onRecording(this.recording!);
+      // The hub may have reset some topics before this one, and does not send them again.
+      return this.events.onDoubt();
     }
     const { recording } = this;
     if (!recording) return;
@@ -76,7 +81,10 @@ export class Recorder {
     const isNew = this.begins(session, utcMs, startOver);
     const recording = this.recording!;
     const { tape } = recording;
-    const batches = tape.readSnapshot(topics, recording.streaming ? tape.clock.moveTo(utcMs) : tape.clock.offsetMs);
+    const { clock } = tape;
+    // Dated by its last heartbeat alone, what a cut hid would reach a delayed viewer up to 15 s ahead of the TV.
+    const offsetMs = isNew || !recording.streaming ? clock.offsetMs : Math.max(clock.estimateMs, clock.moveTo(utcMs));
+    const batches = tape.readSnapshot(topics, offsetMs);
     if (isNew) this.events.onRecording(recording);
     else batches.forEach((batch) => this.events.onBatch(batch));
   }

@@ -1,11 +1,13 @@
 import { randomUUID } from 'node:crypto';
 import type { Welcome } from '../../timing/live/protocol';
 import type { SessionHeader } from '../../timing/model/calendar';
-import { chunkIndexAt, emptyChunk, encodeChunk } from '../../timing/replay/chunk';
+import { chunkIndexAt, encodeChunk } from '../../timing/replay/chunk';
 import { Tape } from './Tape';
 
 /** Sessions overrun, but one that is this late and has also gone quiet is over, whatever its status says. */
 const OVERRUN_MS = 3_600_000;
+/** The hub takes up a race about an hour before its start. Any earlier, a session is live only while it moves. */
+const LEAD_IN_MS = 4_500_000;
 const GONE_QUIET_MS = 300_000;
 
 /** The public history of the session that the hub is carrying, from when the relay first heard of it. */
@@ -24,18 +26,19 @@ export class Recording {
 
   /** False for the final state that the hub goes on serving between sessions. */
   get streaming(): boolean {
-    const { timeline, clock } = this.tape;
-    const phase = timeline.journal.findLast(([, kind]) => kind === 'phase')?.[2];
-    if (phase === 'Finalised' || phase === 'Ends') return false;
-    const overdue = clock.zeroUtcMs + clock.estimateMs > Date.parse(this.session.end) + OVERRUN_MS;
-    return !overdue || performance.now() - this.activeAt < GONE_QUIET_MS;
+    const { clock, finalisedMs } = this.tape;
+    if (finalisedMs !== null) return false;
+    const utcMs = clock.zeroUtcMs + clock.estimateMs;
+    const due =
+      utcMs > Date.parse(this.session.start) - LEAD_IN_MS && utcMs < Date.parse(this.session.end) + OVERRUN_MS;
+    return due || performance.now() - this.activeAt < GONE_QUIET_MS;
   }
 
   /** A minute's public lines, with the samples of the viewer's own tape if there is one. */
   chunkFor(own: Tape | undefined, index: number): Uint8Array | undefined {
-    const [shared, samples] = [this.tape.chunk(index), own?.chunk(index)];
-    if (!shared && !samples) return undefined;
-    return encodeChunk({ ...(samples ?? emptyChunk(index)), lines: shared?.lines ?? new Map() });
+    const samples = own?.chunk(index);
+    if (!samples) return this.tape.encoded(index);
+    return encodeChunk({ ...samples, lines: this.tape.chunk(index)?.lines ?? new Map() });
   }
 
   welcomeFor(own: Tape | undefined): Welcome {

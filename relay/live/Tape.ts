@@ -1,5 +1,6 @@
 import { FEED_TOPICS, FeedDecoder, MAX_SAMPLE_SKEW_MS, SPARE_TIMING_TOPIC } from '../../timing/feed/FeedDecoder';
 import { fields, items } from '../../timing/feed/values';
+import { finalisedAt } from '../../timing/live/finalisedAt';
 import type { SessionType } from '../../timing/model/calendar';
 import type { FeedBatch } from '../../timing/model/events';
 import { chunkIndexAt, decodeChunk, encodeChunk, type Chunk } from '../../timing/replay/chunk';
@@ -11,6 +12,7 @@ import { FeedClock } from './FeedClock';
 export class Tape {
   readonly clock: FeedClock;
   readonly timeline = new Timeline();
+  finalisedMs: number | null = null;
   private readonly decoder: FeedDecoder;
   private readonly sealed: Uint8Array[] = [];
   private hasTimingData = false;
@@ -29,6 +31,7 @@ export class Tape {
     const readAs = topic === SPARE_TIMING_TOPIC && !this.hasTimingData ? 'TimingData' : topic;
     const batch = this.decoder.read(readAs, data, offsetMs);
     this.timeline.append(batch);
+    this.finalisedMs = finalisedAt(batch.journal, this.finalisedMs);
     this.seal();
     return batch;
   }
@@ -47,6 +50,11 @@ export class Tape {
   chunk(index: number): Chunk | undefined {
     const bytes = this.sealed[index];
     return bytes ? decodeChunk(bytes) : this.timeline.getChunk(index);
+  }
+
+  encoded(index: number): Uint8Array | undefined {
+    const growing = this.timeline.getChunk(index);
+    return growing ? encodeChunk(growing) : this.sealed[index];
   }
 
   private seal(): void {

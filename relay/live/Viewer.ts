@@ -15,8 +15,10 @@ export class Viewer {
   }
 }
 
+export const serialise = (message: RelayMessage): Buffer => Buffer.from(JSON.stringify(message));
+
 /** Serialises once, however many viewers there are. */
 export function tell(viewers: Iterable<Viewer>, message: RelayMessage): void {
   let text: Buffer | undefined;
-  for (const viewer of viewers) viewer.write((text ??= Buffer.from(JSON.stringify(message))));
+  for (const viewer of viewers) viewer.write((text ??= serialise(message)));
 }

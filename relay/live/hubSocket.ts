@@ -14,6 +14,8 @@ import {
 import { WebSocket, type ClientOptions } from 'ws';
 import { USER_AGENT } from '../access/refusal';
 
+const HUB_PATH = '/signalrcore';
+const HEADERS = { 'User-Agent': USER_AGENT };
 const END_OF_MESSAGE = '\x1e';
 const CONNECT_TIMEOUT_MS = 15_000;
 /** The snapshot at the end of a race is about 300 KB. */
@@ -78,18 +80,26 @@ const boundedSocket = (events: SocketEvents) =>
     }
   };
 
+/** Whether the hub would take a connection from this address that has no token. */
+export function admitsAnonymous(origin: string): Promise<boolean> {
+  return new DefaultHttpClient(NullLogger.instance)
+    .post(`${origin}${HUB_PATH}/negotiate?negotiateVersion=1`, { headers: HEADERS, timeout: CONNECT_TIMEOUT_MS })
+    .then(({ statusCode }) => statusCode === 200)
+    .catch(() => false);
+}
+
 /** One connection to the hub, not yet started. The token travels as a header, on negotiation and on the upgrade. */
 export function hubSocket(origin: string, token: string | null, events: SocketEvents): HubConnection {
   const options: IHttpConnectionOptions & { WebSocket: unknown } = {
     transport: HttpTransportType.WebSockets,
     httpClient: new NegotiationClient(origin, events),
     WebSocket: boundedSocket(events),
-    headers: { 'User-Agent': USER_AGENT },
+    headers: HEADERS,
     accessTokenFactory: token === null ? undefined : () => token,
     timeout: CONNECT_TIMEOUT_MS,
   };
   return new HubConnectionBuilder()
-    .withUrl(`${origin}/signalrcore`, options)
+    .withUrl(origin + HUB_PATH, options)
     .withHubProtocol(new ForgivingProtocol(events))
     .configureLogging(NullLogger.instance)
     .build();

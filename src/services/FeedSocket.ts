@@ -90,7 +90,10 @@ export class FeedSocket {
 
   private expectTraffic(): void {
     clearTimeout(this.timer);
-    this.timer = setTimeout(() => this.retry('noConnection'), SILENCE_MS);
+    this.timer = setTimeout(() => {
+      this.events.onLink('noConnection');
+      this.retry('noConnection');
+    }, SILENCE_MS);
   }
 
   private retry(state: LinkState): void {

@@ -23,6 +23,7 @@ const SLIP_MS = 700;
 const NO_TOPICS: readonly SessionTopic[] = [];
 
 const delayMs = (): number => usePreferencesStore.getState().tvDelayS * 1000;
+const wholeSeconds = (ms: number): number => Math.max(0, Math.ceil(ms / 1000));
 /** Below 0 while the viewer's TV has yet to reach the start of the recording. */
 const delayedEdge = (copy: LiveCopy): number => copy.edge.at(performance.now()) - delayMs();
 
@@ -73,11 +74,17 @@ export class LiveSession {
     this.socket.wake();
   }
 
+  /** For when other calls have found the relay out of reach: a dead socket takes seconds to say so. */
+  reconnect(): void {
+    this.socket.connect();
+  }
+
   backToLive(): void {
-    this.keepUp();
     player.seek(Infinity);
     player.setSpeed(1);
     player.play();
+    useLiveStore.setState({ following: true });
+    this.keepUp();
   }
 
   /** Opens a session that is over, at its end, for as long as the hub still carries it. */
@@ -120,29 +127,45 @@ export class LiveSession {
   }
 
   private keepUp(): void {
-    const { incoming } = this;
+    const { incoming, shown } = this;
     if (!incoming) return;
     const { streaming, following } = useLiveStore.getState();
+    const { source, state, buffering, playing, failure } = useReplayStore.getState();
     const edgeMs = delayedEdge(incoming);
-    const waitS = streaming && delayMs() > 0 ? Math.max(0, Math.ceil(-edgeMs / 1000)) : 0;
-    useLiveStore.setState({ waitS, quietMs: Date.now() - this.heardAt });
+    const playedOut = !streaming && incoming.closingMs <= Math.max(0, edgeMs);
+    const delayed = streaming && delayMs() > 0;
+    const waitS = delayed ? wholeSeconds(-edgeMs) : 0;
+    const exhausted = !shown || playhead.offsetMs >= shown.timeline.endMs || failure !== null;
+    useLiveStore.setState({
+      playedOut,
+      waitS: shown === incoming || exhausted ? waitS : 0,
+      carsInS: delayed && following && shown ? wholeSeconds(shown.waitForCarsMs(playhead.offsetMs)) : 0,
+      quietMs: Date.now() - this.heardAt,
+    });
 
-    const stillToPlay = incoming.timeline.endMs > Math.max(0, edgeMs);
-    if (incoming !== this.shown && waitS === 0 && (streaming || stillToPlay)) return this.show(incoming);
-    const { source, buffering } = useReplayStore.getState();
-    if (source && following && !buffering && source.ceilingMs() - playhead.offsetMs > SLIP_MS) player.seek(Infinity);
+    // Another recording of the session on screen means that the relay has restarted, perhaps after the finish.
+    const resumes = shown?.session.key === incoming.session.key;
+    const due = playedOut ? resumes && exhausted : waitS === 0 && (following || exhausted);
+    if (shown !== incoming && due) {
+      // A viewer who was behind is not thrown forward.
+      return resumes && !following ? this.show(incoming, { atMs: 0, playing }) : this.show(incoming);
+    }
+    if (!source || !following || buffering) return;
+    // Playing on would keep the screen awake until the next session.
+    if (exhausted && state?.phase === 'Ends') player.pause();
+    else if (source.ceilingMs() - playhead.offsetMs > SLIP_MS) player.seek(Infinity);
   }
 
-  private show(copy: LiveCopy): void {
+  private show(copy: LiveCopy, start = { atMs: Infinity, playing: true }): void {
     this.shown = copy;
-    player.open(this.sourceOf(copy), { atMs: Infinity, playing: true });
+    player.open(this.sourceOf(copy), start);
   }
 
   private noteFollowing(playing: boolean, positionMs: number, previousMs: number): void {
     const { source } = useReplayStore.getState();
     if (!source) return;
     // `positionMs` is rounded down to the second.
-    const atEdge = source.ceilingMs() - positionMs < AT_EDGE_MS + 1000;
+    const atEdge = this.shown === this.incoming && source.ceilingMs() - positionMs < AT_EDGE_MS + 1000;
     const was = useLiveStore.getState().following;
     const following = playing && (atEdge || (was && positionMs >= previousMs));
     if (following !== was) useLiveStore.setState({ following });

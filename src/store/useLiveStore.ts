@@ -20,6 +20,10 @@ interface LiveState {
   session: SessionHeader | null;
   /** Seconds until a TV that is further behind than the relay's history reaches its start. */
   waitS: number;
+  /** Seconds until a delayed viewer reaches the first positions since signing in. */
+  carsInS: number;
+  /** The session is over, and the viewer's TV has got there too. */
+  playedOut: boolean;
   delayPanelOpen: boolean;
 }
 
@@ -32,5 +36,7 @@ export const useLiveStore = create<LiveState>(() => ({
   following: true,
   session: null,
   waitS: 0,
+  carsInS: 0,
+  playedOut: false,
   delayPanelOpen: false,
 }));

@@ -21,6 +21,7 @@ export const liveTray = StyleSheet.create({
     paddingLeft: space.md,
     paddingRight: space.xs,
   },
+  words: { flex: 1, paddingVertical: space.xs },
 });
 
 export const delayPanel = StyleSheet.create({

@@ -1,5 +1,5 @@
-/** Samples come in batches about a second apart, so cars move smoothly only this far behind the newest one. */
-export const EDGE_LAG_MS = 2500;
+/** The feed's newest position is about a second old, and now and then nearly three: cars run smoothly only behind that. */
+export const EDGE_LAG_MS = 3000;
 export const LONGEST_DELAY_S = 300;
 
 /** How fast the estimate yields to messages that keep arriving late, as a share of the time that passes. */

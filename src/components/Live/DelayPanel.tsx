@@ -20,7 +20,6 @@ const setDelay = (seconds: number): void => setPreferences({ tvDelayS: clampDela
 export function DelayPanel(): ReactElement {
   const { t } = useTranslation(['live', 'common']);
   const delayS = usePreferencesStore((preferences) => preferences.tvDelayS);
-  const waitS = useLiveStore((store) => store.waitS);
   /** Applied on release: passing through shorter delays would show what the TV has not. */
   const [draggedS, setDraggedS] = useState<number | null>(null);
   const shown = formatDuration((draggedS ?? delayS) * 1000);
@@ -80,11 +79,6 @@ export function DelayPanel(): ReactElement {
       </View>
       <View style={delayPanel.part}>
         <SyncButtons onSync={setDelay} />
-        {waitS > 0 && (
-          <Words size="caption" tone="sky">
-            {t('waiting.tvAdvice', { time: formatDuration(waitS * 1000) })}
-          </Words>
-        )}
       </View>
     </View>
   );

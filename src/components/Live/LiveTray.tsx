@@ -7,7 +7,6 @@ import { useSessionSource } from '../../hooks/useSessionFrame';
 import { retryCalls } from '../../services/connection';
 import { useLiveStore } from '../../store/useLiveStore';
 import { openSignIn, useSubscriptionStore } from '../../store/useSubscriptionStore';
-import { frame } from '../../styles/frame.styles';
 import { liveTray } from '../../styles/live.styles';
 import { formatDuration } from '../../utils/lapTime';
 import { Glyph, type GlyphName } from '../Glyph';
@@ -27,7 +26,7 @@ function Strip({ testID, icon, title, detail, children }: StripProps): ReactElem
   return (
     <View testID={testID} style={liveTray.strip}>
       <Glyph name={icon} size={18} tone="sky" />
-      <View style={frame.fill}>
+      <View style={liveTray.words}>
         <Words role="alert" bold>
           {title}
         </Words>
@@ -68,6 +67,16 @@ function ExpiredStrip({ onSignIn }: { onSignIn: () => void }): ReactNode {
   );
 }
 
+/** Says why a delayed viewer's timing, or only the cars, have yet to start. */
+function WaitStrip(): ReactNode {
+  const { t } = useTranslation('live');
+  const awaited = useLiveStore(({ waitS }) => (waitS > 0 ? 'tv' : 'cars'));
+  const seconds = useLiveStore(({ waitS, carsInS }) => waitS || carsInS);
+  if (seconds === 0) return null;
+  const detail = t(`waiting.${awaited}Advice`, { time: formatDuration(seconds * 1000) });
+  return <Strip testID={`waiting-for-${awaited}`} icon="tv-outline" title={t('waiting.tv')} detail={detail} />;
+}
+
 /** Sits above the transport of a live session: what is wrong, and the TV delay's settings. */
 export function LiveTray(): ReactElement {
   const { season } = useSessionSource();
@@ -76,7 +85,7 @@ export function LiveTray(): ReactElement {
   const delayPanelOpen = useLiveStore((store) => store.delayPanelOpen);
   return (
     <>
-      {stale && <StaleStrip />}
+      {stale ? <StaleStrip /> : <WaitStrip />}
       {expired && <ExpiredStrip onSignIn={() => openSignIn(season)} />}
       {delayPanelOpen && <DelayPanel />}
     </>

@@ -14,7 +14,10 @@ export function LiveFeed({ season }: { season: 'demo' | undefined }): null {
     const session = new LiveSession(season ?? 'real', origin);
     let connected: boolean | null = null;
     const foreground = AppState.addEventListener('change', (state) => state === 'active' && session.wake());
-    const stopRetries = useConnectionStore.subscribe((now, before) => now.retries !== before.retries && session.wake());
+    const stopRetries = useConnectionStore.subscribe((now, before) => {
+      if (now.retries !== before.retries) session.wake();
+      else if (now.offline && !before.offline) session.reconnect();
+    });
     const stopNetwork = NetInfo.addEventListener(({ isConnected }) => {
       if (isConnected && connected === false) session.wake();
       connected = isConnected;

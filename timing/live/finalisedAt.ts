@@ -1,0 +1,10 @@
+import type { JournalEntry } from '../model/events';
+
+/** When the session was declared over, or null while it goes on. `earlier` is the answer before these entries. */
+export function finalisedAt(entries: readonly JournalEntry[], earlier: number | null): number | null {
+  let sinceMs = earlier;
+  for (const [offsetMs, kind, value] of entries) {
+    if (kind === 'phase') sinceMs = value === 'Finalised' || value === 'Ends' ? (sinceMs ?? offsetMs) : null;
+  }
+  return sinceMs;
+}
