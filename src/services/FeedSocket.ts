@@ -45,6 +45,7 @@ export class FeedSocket {
 
   /** Drops any connection and makes a new one. */
   connect(): void {
+    if (this.steady) this.retryMs = FIRST_RETRY_MS;
     this.close();
     const { attempt } = this;
     this.events.token().then(
@@ -66,6 +67,10 @@ export class FeedSocket {
     this.socket.onopen = this.socket.onmessage = this.socket.onclose = null;
     this.socket.close();
     this.socket = null;
+  }
+
+  private get steady(): boolean {
+    return this.openedAt !== null && Date.now() - this.openedAt >= STEADY_MS;
   }
 
   private open(token: string | null): void {
@@ -97,10 +102,7 @@ export class FeedSocket {
   }
 
   private retry(state: LinkState): void {
-    if (this.openedAt !== null && Date.now() - this.openedAt >= STEADY_MS) {
-      this.retryMs = FIRST_RETRY_MS;
-      return this.connect();
-    }
+    if (this.steady) return this.connect();
     this.close();
     this.events.onLink(state);
     this.timer = setTimeout(() => this.connect(), this.retryMs);

@@ -1,8 +1,6 @@
 import { StyleSheet } from 'react-native';
 import { palette, radii, space, TOUCH_TARGET } from './tokens';
 
-export const SHEET_WIDTH = 560;
-
 const overTransport = { borderTopWidth: 1, borderTopColor: palette.rule, backgroundColor: palette.lifted } as const;
 
 export const liveControls = StyleSheet.create({
@@ -54,9 +52,6 @@ export const signInSheet = StyleSheet.create({
   scrim: { backgroundColor: `${palette.night}B3` },
   docked: {
     flexGrow: 0,
-    alignSelf: 'center',
-    width: '100%',
-    maxWidth: SHEET_WIDTH,
     marginTop: 'auto',
     paddingTop: space.lg,
   },

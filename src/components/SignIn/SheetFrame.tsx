@@ -2,9 +2,10 @@ import BottomSheet, { BottomSheetBackdrop, BottomSheetScrollView } from '@gorhom
 import type { BottomSheetBackdropProps } from '@gorhom/bottom-sheet';
 import { useEffect, type ReactElement, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
-import { BackHandler, useWindowDimensions, View } from 'react-native';
+import { BackHandler, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
-import { SHEET_WIDTH, signInSheet } from '../../styles/live.styles';
+import { signInSheet } from '../../styles/live.styles';
+import { useSheetBounds } from './useSheetBounds';
 
 /** A text field that lifts the sheet above the keyboard. */
 export { BottomSheetTextInput as SheetField } from '@gorhom/bottom-sheet';
@@ -30,7 +31,7 @@ function Backdrop(props: BottomSheetBackdropProps): ReactElement {
 
 export function SheetFrame({ label, onClose, children }: SheetFrameProps): ReactElement {
   const insets = useSafeAreaInsets();
-  const { width } = useWindowDimensions();
+  const { maxHeight, ...margins } = useSheetBounds();
 
   useEffect(() => {
     const backButton = BackHandler.addEventListener('hardwareBackPress', () => {
@@ -53,7 +54,8 @@ export function SheetFrame({ label, onClose, children }: SheetFrameProps): React
       backdropComponent={Backdrop}
       backgroundStyle={signInSheet.surface}
       handleIndicatorStyle={signInSheet.handle}
-      style={{ marginHorizontal: Math.max(0, (width - SHEET_WIDTH) / 2) }}
+      maxDynamicContentSize={maxHeight}
+      style={margins}
     >
       <BottomSheetScrollView keyboardShouldPersistTaps="handled">
         <View role="dialog" aria-label={label} aria-modal style={{ paddingBottom: insets.bottom }}>
