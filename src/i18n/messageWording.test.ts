@@ -1,3 +1,4 @@
+import fc from 'fast-check';
 import { createInstance } from 'i18next';
 import { describe, expect, it } from 'vitest';
 import { ANNOUNCEMENTS } from '../../timing/raceControl/announcements';
@@ -67,6 +68,49 @@ describe('race control in French', () => {
     }
     expect(Object.keys(en.prefix)).toEqual(Object.keys(PREFIXES));
     expect(slots(incident.source)).toEqual([]);
+  });
+
+  const SAMPLES = {
+    cars: 'CARS 44 \\(HAM\\) AND 81 \\(PIA\\)',
+    order: '63 - 27',
+    session: 'THE RACE',
+    minutes: '35 MINUTES',
+    number: '17',
+    lap: '52',
+    turn: '13',
+    otherTurn: '14',
+    part: 'Q2',
+    lapTime: '1:23\\.456',
+    clock: '15:04:05',
+    closing: '15:20',
+    formation: '15:50',
+  };
+  const spelling = (pattern: RegExp) =>
+    fc.stringMatching(new RegExp(`^${pattern.source.replace(/\{(\w+)\}/g, (_, slot) => SAMPLES[slot])}$`));
+  const values = (text: string) => (text.match(/HAM|PIA|\d\d+([:.]\d+)*/g) ?? []).filter((it) => it !== '10').sort();
+  const statements = Object.values({ ...ANNOUNCEMENTS, ...RULINGS, ...OFFENCES }).map(spelling);
+
+  it('translates every spelling of every form', () => {
+    const texts = statements.flatMap((statement) => fc.sample(statement, { seed: 11, numRuns: 8 }));
+    expect(texts.filter((text) => french(text) === null)).toEqual([]);
+  });
+
+  it('translates any jumble of forms with every value intact, or not at all', () => {
+    const piece = fc.oneof(
+      { weight: 4, arbitrary: fc.oneof(...statements) },
+      { weight: 3, arbitrary: fc.oneof(...Object.values(DETAILS).map(spelling)) },
+      {
+        weight: 1,
+        arbitrary: fc.constantFrom('-', ':', 'FIA STEWARDS:', 'NOT', '99', '$t(cars)', '{{lap}}', '\u0000'),
+      },
+    );
+    const jumbles = fc.sample(fc.array(piece, { minLength: 1, maxLength: 6 }), { seed: 12, numRuns: 2000 });
+    const translated = jumbles.map((pieces) => [pieces.join(' '), french(pieces.join(' '))]).filter(([, it]) => it);
+    expect(translated.length).toBeGreaterThan(1000);
+    for (const [text, translation] of translated as string[][]) {
+      expect(values(translation), text).toEqual(values(text));
+      expect(translation, text).not.toMatch(/undefined|\{\{|\$t|statement\.|detail\./);
+    }
   });
 
   it.skipIf(!hasSharedData)('covers the recordings, with every figure and driver code intact', () => {

@@ -1,11 +1,15 @@
 /** Who, where and when. These come before or after any statement. */
 export const DETAILS = {
   incident: /INCIDENTS?/,
+  startIncident: /START INCIDENTS?/,
   involving: /INVOLVING {cars}/,
   involvingMany: /INVOLVING (MULTIPLE|SEVERAL) CARS/,
   turn: /(AT |IN )?TURN {turn}/,
   twoTurns: /(AT |IN )?TURNS? {turn}( AND |\/|-){otherTurn}/,
-  lap: /(ON )?LAP {lap}/,
+  turnRange: /(AT |IN )?TURNS {turn} TO {otherTurn}/,
+  beforeTurn: /BEFORE TURN {turn}/,
+  afterTurn: /AFTER TURN {turn}/,
+  lap: /(ON )?LAP ?{lap}/,
   firstLap: /FIRST LAP/,
   part: /(IN )?\(?{part}\)?/,
   zone: /IN ZONE {number}/,
@@ -35,7 +39,7 @@ export const PREFIXES = {
 
 /** The names that race control gives to sessions. */
 export const SESSIONS = {
-  session: /SESSION/,
+  session: /(THIS )?SESSION/,
   race: /(RACE|GRAND PRIX)/,
   sprint: /SPRINT( RACE| SESSION)?/,
   qualifying: /QUALIFYING( SESSION)?/,
@@ -45,4 +49,6 @@ export const SESSIONS = {
   practice3: /(THIRD (FREE )?PRACTICE( SESSION)?|(FREE )?PRACTICE 3|F?P3)/,
   formula2: /F2 RACE/,
   formula3: /F3 RACE/,
+  formula2Qualifying: /F2 QUALIFYING( SESSION)?/,
+  formula3Qualifying: /F3 QUALIFYING( SESSION)?/,
 };

@@ -57,6 +57,18 @@ describe('parseMessage', () => {
     expect(parseMessage(flood)).toEqual({ prefixes: [], statements: [], unread: [flood] });
   });
 
+  // A pattern that backtracked on these would never finish.
+  it.each(['1, ', '1 (VER) AND ', 'CAR 1 & ', '1 - ', '1', 'THE F1 ', '(', 'TURN 1 AND '])(
+    'reads a longest message made of "%s"',
+    (filler) => {
+      for (const opening of ['INCIDENT INVOLVING CARS ', 'LAPPED CARS ']) {
+        const ending = ' ? TO OVERTAKE SAFETY CAR DELETED STOPPED REINSTATED';
+        const text = opening.padEnd(MAX_MESSAGE_LENGTH - ending.length, filler) + ending;
+        expect(parseMessage(text).unread).toContain('?');
+      }
+    },
+  );
+
   it('gives sound marks for any jumble of its own words', () => {
     const word = fc.oneof(
       fc.constantFrom(

@@ -32,7 +32,7 @@ const tidy = (text: string): string => text.toUpperCase().replace(/[–—]/g, '
 
 /** Only a ruling can be about an incident; beside anything else the word would be lost. */
 const namesStrayIncident = ({ form, details }: Statement): boolean =>
-  !(form in RULINGS) && details.some((detail) => detail.form === 'incident');
+  !(form in RULINGS) && details.some((detail) => ['incident', 'startIncident'].includes(detail.form));
 
 /** Reads a message as a row of statements, each with the details that stand between the same dividers. */
 export function parseMessage(original: string): ParsedMessage {

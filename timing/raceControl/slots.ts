@@ -76,6 +76,14 @@ export interface Phrase<Form extends string> {
 
 type PhraseReader<Form extends string> = (text: string, from: number) => { phrase: Phrase<Form>; end: number } | null;
 
+/** The longest run of letters that every match of a pattern holds. */
+function keywordOf(pattern: RegExp): string {
+  let rest = pattern.source.replace(/\\.|\[.*?\]/g, ' ');
+  while (rest.includes('(')) rest = rest.replace(/\([^()]*\)/g, ' ');
+  const runs = rest.includes('|') ? null : rest.replace(/.\?/g, ' ').match(/[A-Z]+/g);
+  return runs?.sort((a, b) => b.length - a.length)[0] ?? '';
+}
+
 /** Makes a function that reads the longest of `forms` at a place in a text. */
 export function phraseReader<Form extends string>(forms: Record<Form, RegExp>): PhraseReader<Form> {
   const compiled = (Object.keys(forms) as Form[]).map((form) => {
@@ -85,12 +93,14 @@ export function phraseReader<Form extends string>(forms: Record<Form, RegExp>): 
       return `(${SLOTS[slot].source})`;
     });
     // A phrase never ends inside a word or a figure.
-    return { form, slots, pattern: new RegExp(`${source}(?!\\w|[:.]\\d)`, 'y') };
+    return { form, slots, keyword: keywordOf(forms[form]), pattern: new RegExp(`${source}(?!\\w|[:.]\\d)`, 'y') };
   });
 
   return (text, from) => {
     let longest: { form: Form; slots: Slot[]; match: RegExpExecArray } | null = null;
-    for (const { form, slots, pattern } of compiled) {
+    for (const { form, slots, keyword, pattern } of compiled) {
+      // A pattern is compiled when it first runs, and a session needs few of them.
+      if (!text.includes(keyword, from)) continue;
       pattern.lastIndex = from;
       const match = pattern.exec(text);
       if (match && match[0].length > (longest?.match[0].length ?? 0)) longest = { form, slots, match };
