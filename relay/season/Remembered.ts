@@ -108,9 +108,19 @@ export class Remembered<T> {
     return this.entries.get(key);
   }
 
+  /** Once the archive has gone silent, the questions in the queue do not each wait for it in turn. */
+  private async load({ source, load }: Question<T>): Promise<T | null> {
+    const silence = this.failures.get(source.scope);
+    if (silence) throw silence;
+    return load().catch((error: unknown) => {
+      if (error instanceof Failure && error.code === 'upstreamTimeout') this.failures.set(source.scope, error);
+      throw error;
+    });
+  }
+
   private async refresh(question: Question<T>, held: Entry<T> | undefined): Promise<Entry<T>> {
     const [key, durable] = [keyOf(question), isDurable(question.source)];
-    const value = await this.inTurn(question.load);
+    const value = await this.inTurn(() => this.load(question));
     // The sport has withdrawn files before; what was read from them stays.
     const entry = { value: value ?? (durable ? held?.value : null) ?? null, atMs: Date.now() };
     this.entries.set(key, entry);

@@ -70,7 +70,9 @@ export class SeasonCatalogue implements Catalogue {
       throw new Failure('unknown', `There is no ${year} season here. Give a year from ${FIRST_YEAR} to ${lastYear}.`);
     }
 
-    const index = await this.index(source, year, { ...asker, deadlineMs: Infinity });
+    let index = await this.index(source, year, asker);
+    // An old index will do for an asker in a hurry, but with none there is nothing to show.
+    if (index.pending && index.value === undefined) index = await this.index(source, year, patient(asker.token));
     const indexed = index.value ?? [];
     const indexedPaths = new Set(indexed.map(({ archivePath }) => archivePath));
     const unlisted = demo ? [] : unlistedSessions(year).filter(({ archivePath }) => !indexedPaths.has(archivePath));

@@ -1,16 +1,18 @@
 import { isoTime } from '../../timing/feed/values';
-import { isRacing, isTesting, type Meeting, type Season, type SeasonId } from '../../timing/model/calendar';
+import { isRacing, isTesting } from '../../timing/model/calendar';
+import type { Meeting, Season, SeasonId, Session, SessionType } from '../../timing/model/calendar';
 import { Failure } from '../../timing/model/failure';
 import { classificationOf } from '../../timing/results/classification';
 import type { Classification, StandingsReport } from '../../timing/results/model';
 import { reckonSeason, type Reckoning, type ScoringSession } from '../../timing/results/reckon';
 import { standingsAfter, type Standing } from '../../timing/results/standings';
 import type { ViewerToken } from '../ports';
+import { lacksRace } from './coverage';
 import { dayOf } from './dates';
 import type { FlagRecords } from './FlagRecords';
 import { combinedProgress, patient, type Asker, type Progress } from './Remembered';
 import type { Listing, SeasonCatalogue } from './SeasonCatalogue';
-import { sessionStatus } from './sessionStatus';
+import { liveSession, sessionStatus } from './sessionStatus';
 
 export interface Standings extends StandingsReport {
   drivers: Standing[];
@@ -40,8 +42,12 @@ function withStatuses({ meetings, broadcast, fromStart }: Listing): Meeting[] {
   }));
 }
 
-const lacksRace = ({ name, sessions }: Meeting): boolean =>
-  !isTesting(name) && !sessions.some(({ type }) => type === 'race');
+/** A calendar of races alone hides the sprints. A weekend with more than one practice has none. */
+function mayScoreMore(meeting: Meeting): boolean {
+  const ofType = (wanted: SessionType): Session[] => meeting.sessions.filter(({ type }) => type === wanted);
+  const timetabled = ofType('sprint').length > 0 || ofType('practice').length > 1;
+  return lacksRace(meeting) || (ofType('race')[0]?.status === 'upcoming' && !timetabled);
+}
 
 function missingFrom({ listing, meetings }: Survey): Season['missing'] {
   if (!listing.fromStart) return 'index';
@@ -71,7 +77,7 @@ export class SeasonReports {
       year: listing.year,
       meetings,
       fetchedAt: isoTime(Date.now()),
-      onAir: listing.broadcast?.streaming ? listing.broadcast.session : null,
+      onAir: liveSession(listing.broadcast, Date.now()),
       missing: missingFrom(survey),
       pending: survey.pending,
       failure: bodyOf(survey.failure),
@@ -119,7 +125,7 @@ export class SeasonReports {
     const recalled = await Promise.all(past.map(({ session }) => this.records.of(listing.source, session, next)));
     const run = past.map((entry, at) => ({ ...entry, record: recalled[at]?.value ?? null }));
     const toRun = scoring.filter((entry) => !past.includes(entry)).map(({ session }) => session.type);
-    const restKnown = listing.toEnd && !meetings.some(lacksRace);
+    const restKnown = listing.toEnd && !meetings.some(mayScoreMore);
     const { year, fromStart } = listing;
     const reckoning = reckonSeason({ year, run, fromStart, toRun: restKnown ? toRun : null });
     return { listing, meetings, run, ...reckoning, ...combinedProgress([listing, ...recalled]) };

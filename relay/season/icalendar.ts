@@ -1,7 +1,7 @@
 import ICAL from 'ical.js';
 import { sessionTypeOf } from '../../timing/feed/sessionInfo';
 import { isoTime } from '../../timing/feed/values';
-import { meetingKeyByDate, type SessionHeader } from '../../timing/model/calendar';
+import { isTesting, meetingKeyByDate, type SessionHeader } from '../../timing/model/calendar';
 import { messageOf } from '../runtime/log';
 import { plannedEnd, sessionKeyByStart } from './dates';
 import { venueByTitle } from './venues';
@@ -16,8 +16,13 @@ const SESSION_NAMES: [RegExp, string][] = [
   [/^sprint (?:qualif\w+|shootout)$/i, 'Sprint Qualifying'],
   [/^sprint(?: race)?$/i, 'Sprint'],
   [/^qualif\w+$/i, 'Qualifying'],
-  [/^race$/i, 'Race'],
+  [/^(?:race|grand prix)$/i, 'Race'],
+  [/^day ([1-9])$/i, 'Day $1'],
 ];
+
+/** `FORMULA 1 … GRAND PRIX 2027 - Race`, as the sport writes it, and `F1: Race (… Grand Prix)`, as fans' sites do. */
+const SUMMARY_FORMS = [/^(?<title>.*) [-–—] (?<kind>.*)$/, /^[^:]*: (?<kind>[^(]*) \((?<title>.*)\)$/];
+const UNCONFIRMED = /\bTB[CD]\b/;
 
 /** Calendars often name a zone without defining it. */
 function inNamedZone(time: ICAL.Time, timeZone: string): number {
@@ -38,9 +43,10 @@ function instantOf(event: ICAL.Component, name: 'dtstart' | 'dtend'): string | n
 
 function sessionOf(event: ICAL.Component): SessionHeader | null {
   const read = (name: string): string => String(event.getFirstPropertyValue(name) ?? '').trim();
-  const summary = read('summary').slice(0, MAX_SUMMARY_LENGTH);
+  const summary = read('summary').slice(0, MAX_SUMMARY_LENGTH).replace(/\s+/g, ' ');
   if (!OUR_SPORT.test(summary) || OTHER_SERIES.test(summary) || /^cancelled$/i.test(read('status'))) return null;
-  const [, title = '', kind = ''] = /^(.*)\s[-–—]\s(.*)$/.exec(summary) ?? [];
+  if (UNCONFIRMED.test(summary)) return null;
+  const { title = '', kind = '' } = SUMMARY_FORMS.map((form) => form.exec(summary)).find(Boolean)?.groups ?? {};
   const known = SESSION_NAMES.find(([pattern]) => pattern.test(kind));
   const start = known && instantOf(event, 'dtstart');
   if (!start) return null;
@@ -49,11 +55,13 @@ function sessionOf(event: ICAL.Component): SessionHeader | null {
   const name = kind.replace(...known);
   const type = sessionTypeOf(name, year);
   const country = read('location');
-  const meetingName = country ? `${country} Grand Prix` : title;
+  const testing = isTesting(title);
+  const meetingName = testing ? 'Pre-Season Testing' : country ? `${country} Grand Prix` : title;
+  const venue = testing ? null : venueByTitle(title, year);
   return {
     key: sessionKeyByStart(start),
     meetingKey: meetingKeyByDate(start.slice(0, 10)),
-    ...(venueByTitle(title, year) ?? { meetingName, country, circuitKey: 0, circuitName: '' }),
+    ...(venue ?? { meetingName, country, circuitKey: 0, circuitName: '' }),
     type,
     name,
     start,
@@ -67,7 +75,13 @@ function sessionOf(event: ICAL.Component): SessionHeader | null {
 export function readCalendar(text: string): SessionHeader[] {
   if (!/^\s*BEGIN:VCALENDAR/i.test(text)) throw new Error('it does not begin with BEGIN:VCALENDAR');
   try {
-    const events = new ICAL.Component(ICAL.parse(text.trim())).getAllSubcomponents('vevent');
+    // Editors leave spaces at the ends of lines, which would hide every event.
+    const lines = text
+      .replace(/\r\n?/g, '\n')
+      .replace(/\n[ \t]/g, '')
+      .split('\n');
+    const tidied = lines.map((line) => line.trim()).join('\n');
+    const events = new ICAL.Component(ICAL.parse(tidied.trim())).getAllSubcomponents('vevent');
     return events.flatMap((event) => sessionOf(event) ?? []).sort((a, b) => a.start.localeCompare(b.start));
   } catch (error) {
     throw new Error(`it is damaged (${messageOf(error)})`);

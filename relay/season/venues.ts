@@ -27,10 +27,10 @@ const VENUES = {
   Portuguese: ['Portugal', 147, 'Algarve International Circuit', /portug/i],
   Qatar: ['Qatar', 150, 'Lusail', /qatar grand/i],
   'Saudi Arabian': ['Saudi Arabia', 149, 'Jeddah', /saudi/i],
-  'São Paulo': ['Brazil', 14, 'Interlagos', /s[aã]o paulo/i],
+  'São Paulo': ['Brazil', 14, 'Interlagos', /s[aã]o paulo|bra[sz]il/i],
   Singapore: ['Singapore', 61, 'Singapore', /singapore grand/i],
   Spanish: ['Spain', 15, 'Catalunya', /españa|spanish/i],
-  Turkish: ['Turkey', 59, 'Istanbul', /turk/i],
+  Turkish: ['Turkey', 59, 'Istanbul', /t[uü]rk/i],
   'United States': ['United States', 9, 'Austin', /united states/i],
 } satisfies Record<string, [country: string, circuitKey: number, circuitName: string, title: RegExp]>;
 

@@ -12,11 +12,15 @@ export interface Wording {
   /** Translates `+1 LAP` and `LAP 12`; times keep their timing-screen form. */
   gap(text: string): string;
   compound(compound: Compound): string;
-  /** These three take the feed's English name, and keep one that they do not know. */
+  /** These four take the feed's English name, and keep one that they do not know. */
   sessionName(name: string): string;
   meetingName(name: string): string;
   country(name: string): string;
+  /** As fans call it: `Spa`, `Bakou`. */
+  circuit(name: string): string;
 }
+
+type NameGroup = 'session' | 'meeting' | 'country' | 'circuit';
 
 const slug = (name: string) =>
   name
@@ -38,10 +42,8 @@ function remembered<Options, Format>(build: (options: Options) => Format): (opti
 export function createWording(t: TFunction<'names'>, locale: string): Wording {
   const dates = remembered((options: Intl.DateTimeFormatOptions) => new Intl.DateTimeFormat(locale, options));
   const numbers = remembered((options: Intl.NumberFormatOptions) => new Intl.NumberFormat(locale, options));
-  const named = (group: 'session' | 'meeting' | 'country', name: string): string => {
-    const known: Record<string, string> = t(group, { returnObjects: true });
-    return Object.hasOwn(known, slug(name)) ? known[slug(name)]! : name;
-  };
+  const namesOf = remembered((group: NameGroup) => new Map(Object.entries(t(group, { returnObjects: true }))));
+  const named = (group: NameGroup, name: string): string => namesOf(group).get(slug(name)) ?? name;
 
   return {
     locale,
@@ -60,5 +62,6 @@ export function createWording(t: TFunction<'names'>, locale: string): Wording {
     },
     meetingName: (name) => named('meeting', name),
     country: (name) => named('country', name),
+    circuit: (name) => named('circuit', name),
   };
 }

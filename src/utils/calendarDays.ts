@@ -7,16 +7,20 @@ export const SESSION_TIME: Intl.DateTimeFormatOptions = {
   weekday: 'short',
   day: 'numeric',
   month: 'short',
-  hour: 'numeric',
+  hour: '2-digit',
   minute: '2-digit',
 };
 
 /** Midnight on the device, since a bare date has no zone. */
-export const startOfDay = (day: string): number => new Date(`${day}T00:00:00`).getTime();
+const startOfDay = (day: string): number => new Date(`${day}T00:00:00`).getTime();
 
-export function meetingDays({ startDate, endDate }: Meeting, wording: Wording): string {
-  const written = (day: string): string => wording.date(startOfDay(day), { day: 'numeric', month: 'short' });
-  return startDate === endDate ? written(endDate) : `${written(startDate)} – ${written(endDate)}`;
+/** `12–14 Mar`, or `Mar 12–14`. Hermes has no `formatRange`. */
+export function meetingDays({ startDate, endDate }: Pick<Meeting, 'startDate' | 'endDate'>, wording: Wording): string {
+  const written = (day: string): string =>
+    wording.date(startOfDay(day), { day: 'numeric', month: 'short' }).replaceAll(' ', '\u00a0');
+  if (startDate === endDate) return written(endDate);
+  if (startDate.slice(0, 7) !== endDate.slice(0, 7)) return `${written(startDate)} – ${written(endDate)}`;
+  return written(endDate).replace(/\d+/, (lastDay) => `${Number(startDate.slice(8))}–${lastDay}`);
 }
 
 export interface NextUp {

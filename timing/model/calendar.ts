@@ -67,7 +67,7 @@ export const seasonSchema = z.object({
   fetchedAt: z.string(),
   /** The session that the live feed is carrying, whichever season it belongs to. */
   onAir: sessionHeaderSchema.nullable(),
-  /** What the list of meetings lacks: the sport's index, or the rounds after its last entry. */
+  /** What the list of meetings lacks: the sport's index or part of it, or the rounds after its last entry. */
   missing: z.enum(['index', 'laterRounds']).nullable(),
   /** More is on its way: ask again. */
   pending: z.boolean(),

@@ -1,7 +1,7 @@
 import { NO_TEAM_COLOUR } from '../feed/plainTopics';
 import type { Championship, Driver } from '../model/session';
+import { matchTeams } from './matchTeams';
 import type { StandingKind } from './model';
-import { teamNamed } from './Roster';
 import type { Standing } from './standings';
 
 export interface PredictedStanding extends Pick<
@@ -22,11 +22,12 @@ export function asItStands(
 ): PredictedStanding[] {
   const teamColours = new Map(Object.values(drivers).map(({ teamName, teamColour }) => [teamName, teamColour]));
   const entries = kind === 'driver' ? championship.drivers : championship.teams;
+  const teams = matchTeams(championship.teams, [...teamColours.keys()]);
   const hadOrder = entries.some(({ currentPoints }) => currentPoints > 0);
   return entries.map((entry, place) => {
     const { id, currentPosition, predictedPosition, currentPoints, predictedPoints } = entry;
     const driver = kind === 'driver' ? drivers[id] : undefined;
-    const team = kind === 'driver' ? null : teamNamed(entry, [...teamColours.keys()]);
+    const team = kind === 'driver' ? null : (teams.get(id) ?? id);
     return {
       id,
       name: driver?.fullName ?? team,

@@ -3,7 +3,7 @@ import { fields, gap, items, text } from '../feed/values';
 import { isRacing, type SessionType } from '../model/calendar';
 import type { Driver, TimingLine } from '../model/session';
 import type { Classification, Classified, FlagRecord } from './model';
-import { fastestOf } from './points';
+import { fastestOf, ranEnough } from './points';
 
 const bareRow = (driver: Driver, position: number): Classified => ({
   driver,
@@ -21,11 +21,13 @@ const bareRow = (driver: Driver, position: number): Classified => ({
 
 function rowOf(line: TimingLine, driver: Driver, racing: boolean, winnerLaps: number): Classified {
   const partTimes = line.partBests.flatMap((timeMs) => timeMs ?? []);
+  // A car that retires in its garage is not always flagged.
+  const out = line.retired || line.stopped || (line.inPit && !ranEnough(line.laps, winnerLaps));
   return {
     ...bareRow(driver, line.position),
     laps: line.laps,
     gap: line.position === 1 ? '' : line.gapToLeader,
-    retired: racing && !line.finished && line.laps < winnerLaps && (line.retired || line.stopped),
+    retired: racing && !line.finished && line.laps < winnerLaps && out,
     // The feed blanks the best lap at each new part of qualifying.
     bestLap: partTimes.length > 0 ? Math.min(...partTimes) : line.bestLap,
     bestLapNumber: partTimes.length > 0 ? null : line.bestLapNumber,

@@ -13,6 +13,9 @@ const FULL = [25, 18, 15, 12, 10, 8, 6, 4, 2, 1];
 /** A car is classified when it has run this share of the winner's laps. */
 const CLASSIFIED_SHARE = 0.9;
 
+export const ranEnough = (laps: number, winnerLaps: number): boolean =>
+  laps >= Math.floor(winnerLaps * CLASSIFIED_SHARE);
+
 export const sum = (values: Iterable<number>): number => [...values].reduce((total, value) => total + value, 0);
 
 /** The scale for a full distance first, then those for shortened races. */
@@ -60,7 +63,7 @@ export function pointsByRules(
   const fastest = fastestOf(rows);
   return rows.map((row, place) => {
     const points = scale?.places[place];
-    if (!scale || !points || (row.laps ?? 0) < Math.floor(winnerLaps * CLASSIFIED_SHARE)) return 0;
+    if (!scale || !points || !ranEnough(row.laps ?? 0, winnerLaps)) return 0;
     return points + (row === fastest ? scale.bonus : 0);
   });
 }

@@ -45,7 +45,8 @@ class Reckoner {
 
   constructor(private readonly season: SeasonRecord) {
     this.roster = new Roster(season.run.map(({ record }) => record?.drivers ?? []));
-    this.everyRaceKnown = season.fromStart;
+    const opensWithPoints = season.run[0]?.record?.championship?.drivers.some((entry) => entry.currentPoints > 0);
+    this.everyRaceKnown = season.fromStart && !opensWithPoints;
   }
 
   reckon(): Reckoning {
@@ -88,7 +89,8 @@ class Reckoner {
       round,
       type: session.type,
       basis: settled ? 'settled' : predicted ? 'provisional' : 'summed',
-      complete: fromFeed !== null || opening !== null,
+      // Without the whole list of sessions, one may be missing between this and the last.
+      complete: fromFeed !== null || (opening !== null && this.season.fromStart),
       everyRaceKnown: this.everyRaceKnown,
       after: fromFeed
         ? this.withEntrants(fromFeed, at)
@@ -102,11 +104,13 @@ class Reckoner {
   private feedTallies(at: number, when: 'current' | 'predicted'): Tallies | null {
     const figures = this.season.run[at]?.record?.championship;
     if (!figures) return null;
-    const fed = {
-      driver: tallyFromFeed(figures.drivers, when, ({ id }) => this.roster.driverAt(at, id).code),
-      constructor: tallyFromFeed(figures.teams, when, (entry) => this.roster.teamOf(entry)),
+    const teams = this.roster.teamsOf(figures.teams);
+    const drivers = tallyFromFeed(figures.drivers, when, ({ id }) => this.roster.driverAt(at, id).code);
+    return {
+      // The feed may drop a driver who has left. It drops no team, so one that is gone only has another name.
+      driver: withEveryone(drivers, this.latest.driver, []),
+      constructor: tallyFromFeed(figures.teams, when, ({ id }) => teams.get(id) ?? id),
     };
-    return eachKind((kind) => withEveryone(fed[kind], this.latest[kind], []));
   }
 
   private opening(at: number): Opening | null {
@@ -115,7 +119,7 @@ class Reckoner {
     if (!this.season.run[at - 1]) return this.season.fromStart ? { tallies: NO_TALLIES, official: true } : null;
     const last = this.stages.at(-1);
     const adjoins = last?.complete && last.sessionKey === this.season.run[at - 1]?.session.key;
-    return last && adjoins ? { tallies: last.after, official: false } : null;
+    return last && adjoins && last.after.constructor.length > 0 ? { tallies: last.after, official: false } : null;
   }
 
   /** The next session's opening figures, unless they hold more than this session could have paid. */
@@ -134,6 +138,8 @@ class Reckoner {
     const entrants = { driver: drivers.map(({ code }) => code), constructor: drivers.map(({ teamName }) => teamName) };
     const known = this.feedTallies(at, 'predicted') ?? this.latest;
     return eachKind((kind) => {
+      // A table that is not published must not pass for one in which nobody has scored.
+      if (tallies[kind].length === 0) return [];
       const seen = new Set([...known[kind].map(({ id }) => id), ...entrants[kind]]);
       const rows = tallies[kind].filter(({ id, points }) => points > 0 || drivers.length === 0 || seen.has(id));
       return withEveryone(rows, [], entrants[kind]);
@@ -164,13 +170,13 @@ class Reckoner {
     const points = confirmedOrder ? confirmed : (atFlag ?? summed);
     const scored = rows.map((row) => ({ ...row, points: points && (points.get(row.driver.code) ?? 0) }));
     const classification = classificationOf(scored, wholeField, confirmedOrder !== null && officialOpening);
-    // Points that fit no order are still what was awarded.
-    return { classification, points: officialOpening ? (confirmed ?? points) : points };
+    // Points that fit no order may include an appeal over an earlier race, so they count only for want of others.
+    return { classification, points: atFlag || !officialOpening ? points : (confirmed ?? points) };
   }
 
   private outings(at: number, { rows }: Classification, points: Map<string, number> | null): Outing[] {
     const entered = (this.season.run[at]?.record?.drivers ?? []).map(({ number }) => this.roster.driverAt(at, number));
-    const drivers = new Map([...entered, ...rows.map(({ driver }) => driver)].map((driver) => [driver.code, driver]));
+    const drivers = new Map([...rows.map(({ driver }) => driver), ...entered].map((driver) => [driver.code, driver]));
     return [...drivers.values()].map(({ code, teamName }) => {
       const row = rows.find(({ driver }) => driver.code === code);
       return {
