@@ -3,17 +3,17 @@ import { basename, dirname } from 'node:path';
 import { FolderArchive } from '../relay/archive/FolderArchive';
 import { readJson } from '../relay/archive/readJson';
 import { LIMITS } from '../relay/limits';
+import { decodeOnThreads } from '../relay/replay/decodeOnThreads';
 import type { EncodedSession } from '../relay/replay/decodeParts';
-import { DecodingTeam } from '../relay/replay/DecodingTeam';
 import { readSessionFiles } from '../relay/replay/sessionFiles';
 import { headerOf } from '../timing/feed/decodeSession';
 import { readSessionInfo } from '../timing/feed/sessionInfo';
-import { formatOffset, parseOffset } from '../timing/feed/streamLines';
+import { formatOffset } from '../timing/feed/streamLines';
 import type { SessionHeader } from '../timing/model/calendar';
 import { decodeChunk } from '../timing/replay/chunk';
 import { describeMoment, type Moment } from '../timing/replay/describe';
 import { Timeline } from '../timing/replay/Timeline';
-import { HELP, readArguments, userPath } from './arguments';
+import { HELP, readArguments, streamOffset, TEXT, userPath } from './arguments';
 import { LOG } from './console';
 
 const USAGE = `Usage: live-f1-timing inspect SESSION_DIR [--at HH:MM:SS.mmm]
@@ -50,16 +50,11 @@ async function headerIn(folder: string, archive: FolderArchive, stream?: Buffer)
 async function decodeFolder(folder: string): Promise<EncodedSession> {
   if (!(await stat(folder).catch(() => null))?.isDirectory()) throw new Error(`"${folder}" is not a folder.`);
   const archive = new FolderArchive(folder, LIMITS, LOG);
-  const team = new DecodingTeam(LIMITS);
-  try {
-    const { streams } = await readSessionFiles({ archive, path: '', token: null }, LIMITS);
-    if (Object.keys(streams).length === 0) {
-      throw new Error(`"${folder}" has no .jsonStream files. Give one session's folder: YEAR/MEETING/SESSION.`);
-    }
-    return await team.decode(streams, await headerIn(folder, archive, streams.SessionInfo));
-  } finally {
-    team.end();
+  const { streams } = await readSessionFiles({ archive, path: '', token: null }, LIMITS);
+  if (Object.keys(streams).length === 0) {
+    throw new Error(`"${folder}" has no .jsonStream files. Give one session's folder: YEAR/MEETING/SESSION.`);
   }
+  return decodeOnThreads(streams, await headerIn(folder, archive, streams.SessionInfo), LIMITS);
 }
 
 async function momentOf(folder: string, atMs: number | undefined): Promise<Moment> {
@@ -75,7 +70,7 @@ async function momentOf(folder: string, atMs: number | undefined): Promise<Momen
 }
 
 export async function inspect(args: string[]): Promise<null> {
-  const options = { at: { type: 'string' }, help: HELP } as const;
+  const options = { at: TEXT, help: HELP } as const;
   const { values, positionals } = readArguments({ args, options, allowPositionals: true });
   if (values.help) {
     console.log(USAGE);
@@ -83,8 +78,7 @@ export async function inspect(args: string[]): Promise<null> {
   }
   const [folder, ...others] = positionals;
   if (!folder || others.length > 0) throw new Error('Give one session folder. See --help.');
-  const atMs = values.at === undefined ? undefined : parseOffset(values.at);
-  if (atMs === null) throw new Error(`--at takes a time such as 00:46:41 or 00:46:41.500, not "${values.at}".`);
+  const atMs = values.at === undefined ? undefined : streamOffset('at', values.at);
   console.log(JSON.stringify(await momentOf(userPath(folder), atMs), null, 2));
   return null;
 }

@@ -7,7 +7,7 @@ type Command = (args: string[]) => Promise<Service | null>;
 // Each is loaded when it is called, so that `inspect` does not wait for a web server's code.
 const COMMANDS = new Map<string, Command>([
   ['serve', async (args) => (await import('./serve')).serve(args)],
-  ['stand-in', async (args) => (await import('../stand-in/command')).runStandIn(args)],
+  ['stand-in', async (args) => (await import('./standIn')).standIn(args)],
   ['inspect', async (args) => (await import('./inspect')).inspect(args)],
 ]);
 

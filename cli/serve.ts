@@ -4,6 +4,7 @@ import { codeOf } from '../relay/runtime/log';
 import { startRelay, type Relay, type RelayOptions } from '../relay/server';
 import { FEATURED } from '../stand-in/demo/identity';
 import { isLoopback } from '../timing/live/loopback';
+import { explainListening } from './arguments';
 import { LOG } from './console';
 import { SERVE_USAGE, serveOptions } from './serveOptions';
 
@@ -14,14 +15,6 @@ async function checkDataDir(folder: string): Promise<void> {
   } catch (error) {
     throw new Error(`Cannot write to "${folder}" (${codeOf(error)}). Choose another folder with --data-dir.`);
   }
-}
-
-function explainListening(error: unknown, { host, port }: RelayOptions): unknown {
-  const { code, syscall } = error as NodeJS.ErrnoException;
-  if (syscall !== 'listen' && syscall !== 'getaddrinfo') return error;
-  if (code === 'EADDRINUSE') return new Error(`Port ${port} is in use. Choose another with --port.`);
-  if (code === 'EACCES') return new Error(`Port ${port} needs privileges. Choose one above 1023 with --port.`);
-  return new Error(`"${host}" is not an address of this machine. To let phones in, use --host 0.0.0.0.`);
 }
 
 function phoneAddresses(origin: string, host: string | undefined): string[] {

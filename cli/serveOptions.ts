@@ -3,7 +3,7 @@ import { LIMITS, MB } from '../relay/limits';
 import type { RelayOptions } from '../relay/server';
 import { isLoopback } from '../timing/live/loopback';
 import { readPastedToken } from '../timing/live/token';
-import { HELP, readArguments, userPath, wholeNumber } from './arguments';
+import { HELP, readArguments, TEXT, userPath, wholeNumber } from './arguments';
 import { LOG } from './console';
 
 const DEFAULT_PORT = 8080;
@@ -31,7 +31,6 @@ Other commands, each with --help:
   live-f1-timing stand-in   Imitate the sport's services
   live-f1-timing inspect    Print a session's state at one moment`;
 
-const TEXT = { type: 'string' } as const;
 const OPTIONS = {
   demo: { type: 'boolean' },
   archive: TEXT,
@@ -72,8 +71,6 @@ function ownerTokenOf(pasted = ''): string | undefined {
 export function serveOptions(args: string[], ownerToken?: string): RelayOptions | null {
   const { values } = readArguments({ args, options: OPTIONS });
   if (values.help) return null;
-  const [blank] = Object.entries(values).find(([, value]) => value === '') ?? [];
-  if (blank) throw new Error(`--${blank} needs a value.`);
   const { demo, archive, upstream, calendar } = values;
   if (archive && upstream) throw new Error('Give --archive or --upstream, not both.');
 

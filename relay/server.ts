@@ -2,6 +2,7 @@ import { setMaxListeners } from 'node:events';
 import type { AddressInfo } from 'node:net';
 import { join } from 'node:path';
 import type { FastifyInstance } from 'fastify';
+import { Failure } from '../timing/model/failure';
 import { CIRCUIT_STORE_VERSION } from './circuit/CircuitAtlas';
 import { circuitRoutes } from './circuit/circuitRoutes';
 import { createApp } from './http/createApp';
@@ -77,7 +78,7 @@ export async function startRelay(options: RelayOptions): Promise<Relay> {
   const app = await createApp([host, ...allowedHosts], limits, log);
   async function close(): Promise<void> {
     const closed = app.close();
-    stopping.abort();
+    stopping.abort(new Failure('internal', 'The relay is shutting down.'));
     await closed;
   }
 

@@ -29,7 +29,7 @@ export class FolderArchive implements Archive {
     for (const meeting of await this.list(`${year}/`)) {
       for (const session of await this.list(`${year}/${meeting}/`)) {
         const path = `${year}/${meeting}/${session}/`;
-        if ((await this.list(path)).some((name) => /\.json(Stream)?$/.test(name))) paths.push(path);
+        if ((await this.list(path)).some((name) => /\.json(Stream)?$/i.test(name))) paths.push(path);
       }
     }
     return paths;
@@ -41,11 +41,20 @@ export class FolderArchive implements Archive {
         const { size, mtimeMs } = await stat(file);
         return `${name} ${size} ${mtimeMs}`;
       });
-    const streams = (await this.list(sessionPath)).filter((name) => name.endsWith(STREAM_SUFFIX));
+    const streams = (await this.list(sessionPath)).filter((name) => /\.jsonStream$/i.test(name));
     return (await Promise.all(streams.map(stampOf))).join();
   }
 
-  private readSaved(path: string): Promise<Buffer | null> {
+  /** A file's name may have been saved in another letter case. */
+  private async readSaved(path: string): Promise<Buffer | null> {
+    const file = await this.readExactly(path);
+    if (file) return file;
+    const folder = path.slice(0, path.lastIndexOf('/') + 1);
+    const saved = (await this.list(folder)).find((name) => (folder + name).toLowerCase() === path.toLowerCase());
+    return saved && folder + saved !== path ? this.readExactly(folder + saved) : null;
+  }
+
+  private readExactly(path: string): Promise<Buffer | null> {
     return this.open(path, async (file) => {
       const facts = await stat(file);
       if (!facts.isFile()) return null;
@@ -61,10 +70,10 @@ export class FolderArchive implements Archive {
 
   /** Null when the path is absent, or is a link that leads out of the folder. */
   private async open<T>(path: string, action: (realPath: string) => Promise<T>): Promise<T | null> {
-    const segments = segmentsOf(path);
+    const segments = path === '' ? [] : segmentsOf(path);
     try {
       const [root, target] = await Promise.all([realpath(this.folder), realpath(join(this.folder, ...segments))]);
-      if (target.startsWith(join(root, sep))) return await action(target);
+      if (join(target, sep).startsWith(join(root, sep))) return await action(target);
       this.log.warn(`Ignoring ${path}: it is a link that leads out of the archive folder.`);
       return null;
     } catch (error) {

@@ -5,7 +5,7 @@ import type { Limits } from '../limits';
 import type { Archive, ViewerToken } from '../ports';
 import type { Log } from '../runtime/log';
 import { BUILD_ID } from '../runtime/packageFiles';
-import { DecodingTeam } from './DecodingTeam';
+import { decodeOnThreads } from './decodeOnThreads';
 import { compressSession, PreparedSession } from './PreparedSession';
 import { isGenerating, readSessionFiles, readTopic } from './sessionFiles';
 
@@ -35,18 +35,7 @@ export class Preparer {
     if (this.inTurn.pendingCount >= waitingToPrepare) {
       throw new Failure('tooManyRequests', `${waitingToPrepare} sessions already wait to be prepared. Try again soon.`);
     }
-    return this.inTurn(async () => {
-      if (this.stop.aborted) throw new Failure('internal', 'The relay is shutting down.');
-      const team = new DecodingTeam(this.limits);
-      const end = (): void => team.end();
-      this.stop.addEventListener('abort', end);
-      try {
-        return await this.prepareOn(team, archive, header, token);
-      } finally {
-        this.stop.removeEventListener('abort', end);
-        end();
-      }
-    });
+    return this.inTurn(() => this.prepareNow(archive, header, token));
   }
 
   /** Whether preparing the session again could give a better one. */
@@ -59,12 +48,8 @@ export class Preparer {
     return (await Promise.all(missing.map((topic) => readTopic(folder, topic)))).some(Boolean);
   }
 
-  private async prepareOn(
-    team: DecodingTeam,
-    archive: Archive,
-    header: SessionHeader,
-    token: ViewerToken,
-  ): Promise<PreparedSession> {
+  private async prepareNow(archive: Archive, header: SessionHeader, token: ViewerToken): Promise<PreparedSession> {
+    this.stop.throwIfAborted();
     if (header.archivePath === null) throw notYetPublished(header);
     const folder = { archive, path: header.archivePath, token };
     const preparedAt = Date.now();
@@ -75,7 +60,7 @@ export class Preparer {
     this.log.info(`Preparing ${titleOf(header)}…`);
     const { streams, missing } = await readSessionFiles(folder, this.limits);
     if (Object.keys(streams).length === 0) throw notYetPublished(header);
-    const parts = await compressSession(await team.decode(streams, header));
+    const parts = await compressSession(await decodeOnThreads(streams, header, this.limits, this.stop));
     this.log.info(`Prepared ${titleOf(header)} in ${((Date.now() - preparedAt) / 1000).toFixed(1)} s.`);
     return PreparedSession.pack(parts, {
       header,

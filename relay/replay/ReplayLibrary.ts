@@ -55,7 +55,7 @@ export class ReplayLibrary implements Replays {
     if (!inFolder && Date.now() - (this.checkedAt.get(held) ?? 0) < limits.recheckMs) return held;
 
     const renewed = this.preparing
-      .run(id, token, () => this.renew(held, season, token))
+      .run(id, token, () => this.renew(id, held, season, token))
       .catch((error: unknown) => {
         // Someone who is signed in may do better at once.
         if (isAboutToken(error)) this.checkedAt.delete(held);
@@ -91,25 +91,35 @@ export class ReplayLibrary implements Replays {
   private async obtain(season: SeasonId, sessionKey: number, token: ViewerToken): Promise<PreparedSession> {
     const id = this.idOf(season, sessionKey);
     const prepareOnce = async (): Promise<PreparedSession> =>
-      this.memory.get(id) ?? this.prepare(season, sessionKey, token);
+      this.memory.get(id) ?? this.keep(id, await this.prepare(season, sessionKey, token));
     return (await this.held(season, sessionKey)) ?? this.preparing.run(id, token, prepareOnce);
   }
 
-  private async renew(held: PreparedSession, season: SeasonId, token: ViewerToken): Promise<PreparedSession> {
+  private async renew(
+    id: string,
+    held: PreparedSession,
+    season: SeasonId,
+    token: ViewerToken,
+  ): Promise<PreparedSession> {
     const { preparer, sources } = this.deps;
-    const { header, revision } = held.head;
+    const { header, revision, provenance } = held.head;
     if (!(await preparer.isOutdated(held, sources.of(season).archive, token))) return held;
     const renewed = await this.prepare(season, header.key, token);
-    if (renewed.head.revision !== revision) this.memory.set(`${this.idOf(season, header.key)}@${revision}`, held);
-    return renewed;
+    // The sport has taken files down before.
+    const lost = renewed.head.provenance.missing.filter((topic) => !provenance.missing.includes(topic));
+    if (provenance.stamp === null && lost.length > 0) throw new Error(`The archive has lost ${lost.join(', ')}.`);
+    if (renewed.head.revision !== revision) this.memory.set(`${id}@${revision}`, held);
+    return this.keep(id, renewed);
   }
 
   private async prepare(season: SeasonId, sessionKey: number, token: ViewerToken): Promise<PreparedSession> {
-    const { catalogue, preparer, sources, disk } = this.deps;
+    const { catalogue, preparer, sources } = this.deps;
     const header = await catalogue.findSession(season, sessionKey, token);
-    const session = await preparer.prepare(sources.of(season).archive, header, token);
-    const id = this.idOf(season, sessionKey);
-    await disk.write(id, session.bytes);
+    return preparer.prepare(sources.of(season).archive, header, token);
+  }
+
+  private async keep(id: string, session: PreparedSession): Promise<PreparedSession> {
+    await this.deps.disk.write(id, session.bytes);
     this.memory.set(id, session);
     this.checkedAt.set(session, Date.now());
     return session;

@@ -15,14 +15,15 @@ export interface SessionFolder {
   token: ViewerToken;
 }
 
-export const readTopic = ({ archive, path, token }: SessionFolder, topic: string): Promise<Buffer | null> =>
-  archive.read(path + topic + STREAM_SUFFIX, token);
+/** Null for a stream that is not published, or is blank. */
+export async function readTopic({ archive, path, token }: SessionFolder, topic: string): Promise<Buffer | null> {
+  const file = await archive.read(path + topic + STREAM_SUFFIX, token);
+  return file && file.length < 100 && file.toString().trim() === '' ? null : file;
+}
 
 export async function isGenerating({ archive, path, token }: SessionFolder): Promise<boolean> {
   return (await archive.read(`${path}ArchiveStatus.json`, token))?.includes('"Generating"') ?? false;
 }
-
-const isBlank = (file: Buffer): boolean => file.length < 100 && file.toString().trim() === '';
 
 /** The streams that the decoder reads, by topic, and the topics that are not published. */
 export async function readSessionFiles(
@@ -33,7 +34,7 @@ export async function readSessionFiles(
   let bytes = 0;
   async function take(topic: string): Promise<void> {
     const file = await readTopic(folder, topic);
-    if (!file || isBlank(file)) return topic === 'TimingData' ? take(SPARE_TIMING_TOPIC) : undefined;
+    if (!file) return topic === 'TimingData' ? take(SPARE_TIMING_TOPIC) : undefined;
     streams[topic] = file;
     if ((bytes += file.length) > limits.sessionBytes) {
       throw new Failure('tooLarge', `The session's files are over the limit of ${megabytes(limits.sessionBytes)}.`);

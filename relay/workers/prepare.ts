@@ -1,7 +1,7 @@
 import { parentPort } from 'node:worker_threads';
 import { Failure } from '../../timing/model/failure';
 import { decodePart, type PartJob } from '../replay/decodeParts';
-import type { PartOutcome } from '../replay/DecodingTeam';
+import type { PartOutcome } from '../replay/decodeOnThreads';
 
 function outcomeOf(job: PartJob): PartOutcome {
   try {

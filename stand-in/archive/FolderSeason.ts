@@ -3,14 +3,14 @@ import { join } from 'node:path';
 import { FolderArchive } from '../../relay/archive/FolderArchive';
 import { inflateBatch } from '../../relay/archive/inflate';
 import { STREAM_SUFFIX } from '../../relay/archive/paths';
-import { interleave } from '../../timing/feed/decodeSession';
+import { ARCHIVE_TOPICS, interleave } from '../../timing/feed/decodeSession';
 import { readSessionInfo } from '../../timing/feed/sessionInfo';
 import { readStream } from '../../timing/feed/streamLines';
 import { findZeroUtc } from '../../timing/feed/zeroTime';
 import type { FeedLine, Recording, Season, SessionInfo } from '../season';
 
 function* linesOf(streams: Record<string, string>): Generator<FeedLine, void> {
-  const topics = new Set(['SessionInfo', 'TimingData', ...Object.keys(streams)]);
+  const topics = new Set([...ARCHIVE_TOPICS, ...Object.keys(streams)]);
   for (const [topic, record] of interleave(streams, [...topics])) yield { topic, ...record };
 }
 

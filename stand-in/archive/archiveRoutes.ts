@@ -1,7 +1,8 @@
-import { createHash } from 'node:crypto';
 import { extname } from 'node:path';
 import type { FastifyInstance } from 'fastify';
 import { tokenOf } from '../../relay/http/request';
+import { sendRange } from '../../relay/http/send';
+import { digestOf } from '../../relay/store/files';
 import { isRefusal, refuse, type Faults } from '../faults';
 import type { Season } from '../season';
 import { accountOf } from '../tokens';
@@ -46,9 +47,8 @@ export async function archiveRoutes(app: FastifyInstance, { season, faults, isSt
       raw.write(file.subarray(0, file.length >> 1), () => raw.destroy());
       return reply;
     }
-    const etag = `"${createHash('md5').update(file).digest('hex')}"`;
-    reply.header('etag', etag);
-    if (request.headers['if-none-match'] === etag) return reply.code(304).send();
-    return reply.type(CONTENT_TYPES[extname(path)] ?? 'application/octet-stream').send(file);
+    const tag = digestOf(file);
+    if (request.headers['if-none-match'] === `"${tag}"`) return reply.code(304).send();
+    return sendRange(reply.type(CONTENT_TYPES[extname(path)] ?? 'application/octet-stream'), file, tag);
   });
 }

@@ -46,6 +46,8 @@ export interface DecoderOptions {
   /** The UTC time of offset 0. */
   zeroUtcMs: number;
   inflate: Inflate;
+  /** A test day. */
+  allDay?: boolean;
 }
 
 /** Turns the feed's messages, archived or live, into changes of the model. The feed's shapes stop here. */
@@ -61,7 +63,7 @@ export class FeedDecoder {
 
   constructor(private readonly options: DecoderOptions) {
     this.context = new DecoderContext(options.type, options.zeroUtcMs);
-    this.progress = new Progress(this.context);
+    this.progress = new Progress(this.context, options.allDay);
     this.field = new Field(this.context);
   }
 

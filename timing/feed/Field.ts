@@ -57,7 +57,7 @@ export class Field {
 
   /** For when the session's phase, lap or part has moved on. */
   readProgress(): void {
-    for (const car of this.order) {
+    for (const car of new Set([...this.order, ...this.tyres.keys()])) {
       this.refreshStints(car, this.context.lines.get(car));
       this.refresh(car);
     }

@@ -31,9 +31,9 @@ export class LapLog {
 
   constructor(private readonly context: DecoderContext) {}
 
-  /** When a best lap is deleted the feed goes back to the time before, but keeps the deleted lap's number. */
+  /** The feed keeps a deleted lap's number, and in qualifying gives that of the fastest lap of any part. */
   bestLapNumber({ driverNumber, bestLap, bestLapNumber }: TimingLine): number | null {
-    return bestLapNumber && Math.min(bestLapNumber, this.lapOfTime.get(`${driverNumber} ${bestLap}`) ?? Infinity);
+    return bestLapNumber && (this.lapOfTime.get(`${driverNumber} ${bestLap}`) ?? bestLapNumber);
   }
 
   observe(before: TimingLine, line: TimingLine): void {
@@ -76,7 +76,8 @@ export class LapLog {
     const time = timeMs ?? (repeated ? line.lastLap : null);
     const record = { driverNumber, lap, offsetMs, timeMs: time, sectors, position, gapToLeader, pitted, qualiPart };
     context.recordOnce('lap', record, `${driverNumber} ${lap}`);
-    if (time === line.bestLap && lap === line.bestLapNumber) this.lapOfTime.set(`${driverNumber} ${time}`, lap);
+    const isBest = time === line.bestLap && (context.qualifying || lap === line.bestLapNumber);
+    if (isBest) this.lapOfTime.set(`${driverNumber} ${time}`, lap);
     this.placeAfterLap(driverNumber, lap, position);
     this.improveBestSectors(driverNumber, sectors);
   }

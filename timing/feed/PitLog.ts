@@ -77,7 +77,8 @@ export class PitLog {
     if (stationaryMs === null && visit.stationaryMs !== null) return;
     visit.laneMs = laneMs;
     visit.stationaryMs = stationaryMs;
-    visit.lap = positive(lap) ?? visit.lap;
+    // Outside races the feed gives the out-lap.
+    if (this.context.racing) visit.lap = positive(lap) ?? visit.lap;
     this.write(car, visit);
   }
 

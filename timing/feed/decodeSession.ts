@@ -20,6 +20,8 @@ export type DecodedSession = Omit<ReplayManifest, 'revision'>;
 /** The files that `decodeSession` reads; `SPARE_TIMING_TOPIC` too where `TimingData` is missing. */
 export const ARCHIVE_TOPICS = ['SessionInfo', ...FEED_TOPICS];
 
+const TEST_DAY_MS = 4 * 3_600_000;
+
 /** The first whole header, since a stream can run on into the next session. */
 export function headerOf(sessionInfoStream: string): SessionHeader {
   let merged: unknown;
@@ -68,7 +70,8 @@ export function decodeSession(
   session: SessionHeader = headerOf(streams.SessionInfo ?? ''),
   zeroUtcMs: number = findZeroUtc(streams, inflate) ?? Date.parse(session.start),
 ): DecodedSession {
-  const decoder = new FeedDecoder({ type: session.type, zeroUtcMs, inflate });
+  const allDay = Date.parse(session.end) - Date.parse(session.start) >= TEST_DAY_MS;
+  const decoder = new FeedDecoder({ type: session.type, zeroUtcMs, inflate, allDay });
   const timeline = new Timeline();
   const published = new Set<SessionTopic | null>();
   let tornLines = 0;
@@ -86,10 +89,10 @@ export function decodeSession(
     const batch = decoder.read(topic, data, offsetMs);
     if (decoder.refusal) throw decoder.refusal;
     timeline.append(batch);
+    if (decoder.closed) break;
     const hollow = topic === 'Position.z' && !batch.positions.some(([, cars]) => Object.keys(cars).length > 0);
     if (!hollow) published.add(TOPIC_PROVIDES[topic]);
     sealUpTo(Math.floor((batch.offsetMs - MAX_SAMPLE_SKEW_MS) / CHUNK_MS));
-    if (decoder.closed) break;
   }
   timeline.append(decoder.finish());
   sealUpTo(chunkIndexAt(timeline.endMs) + 1);

@@ -6,24 +6,32 @@ const TWENTY_CAR_ENTRIES = [20, 15, 10];
 
 /** Follows how far the session has got: its phase, clock, lap and part. */
 export class Progress {
-  /** The session is over, and what the feed still sends belongs to the next one on the bill. */
-  closed = false;
+  private closedAtMs = Infinity;
   private clockStoppedMs: number | null = null;
 
-  constructor(private readonly context: DecoderContext) {}
+  /** A session that lasts `allDay` can be ended for lunch, and started again. */
+  constructor(
+    private readonly context: DecoderContext,
+    private readonly allDay = false,
+  ) {}
+
+  /** The session is over, and what the feed still sends belongs to the next one on the bill. */
+  get closed(): boolean {
+    return this.context.now > this.closedAtMs;
+  }
 
   readPhase(): void {
     const { context } = this;
     const phase = PHASES.find((known) => known === context.topic('SessionStatus').Status);
     if (!phase) return;
-    const partsRemain = context.qualifying && (context.part ?? 1) < context.entries.length;
-    if (context.started && context.finalised && phase !== 'Finalised' && phase !== 'Ends' && !partsRemain) {
-      this.closed = true;
+    const moreToCome = this.allDay || (context.qualifying && (context.part ?? 1) < context.entries.length);
+    if (context.started && context.finalised && phase !== 'Finalised' && phase !== 'Ends' && !moreToCome) {
+      this.closedAtMs = -Infinity;
       return;
     }
     context.phase = phase;
     context.started ||= phase === 'Started';
-    this.closed = context.started && phase === 'Ends';
+    this.closedAtMs = context.started && phase === 'Ends' && !this.allDay ? context.now : Infinity;
     context.record('phase', phase);
 
     // A race's clock is its time limit, which the feed lets run on past the flag.

@@ -1,13 +1,15 @@
 import { isoTime } from '../feed/values';
-import type { SessionHeader } from '../model/calendar';
+import type { Session } from '../model/calendar';
 import type { CarPosition, CarSample, Driver, SessionState } from '../model/session';
 import type { ReplayManifest } from './manifest';
 import type { Timeline } from './Timeline';
 
 type Dated<T> = T & { at: string };
 
-export interface Moment extends Omit<SessionState, 'drivers'> {
-  session: SessionHeader & Pick<ReplayManifest, 'topics' | 'skippedLines' | 'durationMs'>;
+type Listed = 'lines' | 'stints' | 'pitStops' | 'lapPositions' | 'overtakes' | 'messages';
+
+export interface Moment extends Pick<SessionState, 'clock' | 'trackStatus' | 'weather' | Listed> {
+  session: Session & Pick<ReplayManifest, 'topics' | 'skippedLines' | 'durationMs'>;
   drivers: Driver[];
   positions: Dated<CarPosition>[];
   cars: Dated<CarSample>[];
@@ -21,6 +23,7 @@ export function describeMoment(
 ): Moment {
   const { session, topics, skippedLines, durationMs, zeroUtcMs } = manifest;
   const state = timeline.at(offsetMs);
+  const { clock, trackStatus, lines, stints, pitStops, lapPositions, overtakes, messages, weather } = state;
   const drivers = Object.values(state.drivers);
   const perDriver = <T extends { offsetMs: number }>(read: (car: string) => T | null): Dated<T>[] =>
     drivers.flatMap(({ number }) => {
@@ -28,9 +31,17 @@ export function describeMoment(
       return sample ? { at: isoTime(zeroUtcMs + sample.offsetMs), ...sample } : [];
     });
   return {
-    session: { ...session, topics, skippedLines, durationMs },
-    ...state,
+    session: { ...session, status: 'archived', topics, skippedLines, durationMs },
+    clock,
+    trackStatus,
     drivers,
+    lines,
+    stints,
+    pitStops,
+    lapPositions,
+    overtakes,
+    messages,
+    weather,
     positions: perDriver((car) => timeline.positionAt(car, offsetMs)),
     cars: perDriver((car) => timeline.carAt(car, offsetMs)),
   };

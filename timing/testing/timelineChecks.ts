@@ -30,7 +30,7 @@ export function expectPlainMerge(session: Session) {
 
   for (const offsetMs of seededMoments(session, 200).sort((a, b) => a - b)) {
     const state = timeline.at(offsetMs);
-    const untilMs = Math.min(offsetMs, endsMs - 1);
+    const untilMs = Math.min(offsetMs, endsMs);
     const rawLines: Record<string, any> = timingAt(untilMs).Lines ?? {};
     const rawPlaces = state.lines.map((line) => Number(rawLines[line.driverNumber].Position));
     expect(rawPlaces).toEqual(
