@@ -7,13 +7,17 @@ import { Glyph } from './Glyph';
 import { Touch } from './Touch';
 import { Words } from './Words';
 
-const MENU_WIDTH = 240;
+const MENU_WIDTH = 290;
 const MENU_ROWS = 8.5;
 
-type Props<Value> = ChoiceProps<Value> & { testID?: string };
+type Props<Value> = ChoiceProps<Value> & {
+  testID?: string;
+  /** Shown in place of the chosen option's label, on as many lines as it needs. */
+  face?: string;
+};
 
 /** Shows the chosen option, or `label` when there is none, and opens a menu under itself. */
-export function Picker<Value>({ label, options, value, onChange, testID }: Props<Value>): ReactElement {
+export function Picker<Value>({ label, options, value, onChange, testID, face }: Props<Value>): ReactElement {
   const { t } = useTranslation();
   const window = useWindowDimensions();
   const anchor = useRef<ComponentRef<typeof View>>(null);
@@ -38,14 +42,14 @@ export function Picker<Value>({ label, options, value, onChange, testID }: Props
   return (
     <View ref={anchor} collapsable={false} style={styles.anchor}>
       <Touch
-        aria-label={chosenLabel ? t('labelled', { label, value: chosenLabel }) : label}
+        aria-label={chosenLabel ? t('labelled', { label, value: face ?? chosenLabel }) : label}
         aria-expanded={open}
         testID={testID}
         onPress={show}
         style={styles.button}
       >
-        <Words size="body" bold numberOfLines={1} style={styles.label}>
-          {chosenLabel ?? label}
+        <Words size={face ? 'detail' : 'body'} bold numberOfLines={face ? undefined : 1} style={styles.label}>
+          {face ?? chosenLabel ?? label}
         </Words>
         <Glyph name="chevron-down" size={18} tone="sky" />
       </Touch>
@@ -59,7 +63,7 @@ export function Picker<Value>({ label, options, value, onChange, testID }: Props
         >
           {options.map((option, index) => (
             <Touch
-              key={option.label}
+              key={String(option.value)}
               role="menuitem"
               testID={option.testID}
               onPress={() => {

@@ -15,6 +15,7 @@ export const table = StyleSheet.create({
   movement: { flexDirection: 'row', alignItems: 'center', height: 16 },
   narrowCell: { minWidth: 36, textAlign: 'right' },
   cell: { minWidth: 44, textAlign: 'right' },
+  halfPoints: { minWidth: 56, textAlign: 'right' },
   wideCell: { minWidth: 80, textAlign: 'right' },
   partCell: { flex: 1, textAlign: 'right' },
   parts: { ...row, paddingHorizontal: space.sm, paddingBottom: 6 },
@@ -22,12 +23,28 @@ export const table = StyleSheet.create({
   bar: { height: 3, borderRadius: 2 },
   cutLine: { ...row, paddingVertical: space.xs },
   cutRule: { flex: 1, minWidth: space.md, height: 1, backgroundColor: palette.ash },
-  detail: { gap: space.md, padding: space.md, borderTopWidth: 1, borderTopColor: palette.rule },
-  outing: { ...row, paddingVertical: space.xs },
+  detail: { gap: space.md, padding: space.sm, borderTopWidth: 1, borderTopColor: palette.rule },
+  outing: { ...row, paddingVertical: 3 },
+  finishes: { ...row, gap: space.xs },
+  finish: { minWidth: 34, alignItems: 'center', paddingHorizontal: 3, paddingVertical: 2, borderRadius: radii.tag },
+  teamFinish: { minWidth: 57 },
+  facts: { ...row, flexWrap: 'wrap', rowGap: 0 },
+  firstName: { fontWeight: '400' },
+  legend: { ...row, gap: space.lg, padding: space.sm },
   tag: { ...row, gap: space.xs, flexShrink: 1 },
   chip: { justifyContent: 'center', borderRadius: radii.button },
   chipFace: { ...row, padding: 6, borderRadius: radii.button, borderWidth: 1, borderColor: palette.rule },
   chipOn: { borderColor: palette.sky, backgroundColor: palette.lifted },
   chips: { flexDirection: 'row', flexWrap: 'wrap', columnGap: 6 },
   pane: { gap: space.sm, padding: space.sm },
+});
+
+const ruledTop = { borderTopWidth: 1, borderTopColor: palette.rule, paddingVertical: space.sm } as const;
+
+export const leaderCard = StyleSheet.create({
+  top: { ...row, paddingLeft: 56, paddingRight: space.lg, paddingVertical: space.sm, backgroundColor: palette.lifted },
+  livery: { position: 'absolute', left: 0, top: 0, bottom: 0, width: 48 },
+  points: { alignItems: 'flex-end' },
+  cells: { flexDirection: 'row', ...ruledTop },
+  title: { ...row, ...ruledTop, gap: space.md, paddingHorizontal: space.md },
 });

@@ -12,7 +12,12 @@ import { formatLapTime } from '../../utils/lapTime';
 
 const PARTS = [0, 1, 2];
 
-function PartTimes({ row, rows }: { row: Classified; rows: Classified[] }): ReactElement {
+interface Props {
+  rows: Classified[];
+  type: SessionType;
+}
+
+function PartTimes({ row, rows, type }: Props & { row: Classified }): ReactElement {
   const { t } = useTranslation('grandPrix');
   return (
     <View style={table.parts}>
@@ -21,7 +26,7 @@ function PartTimes({ row, rows }: { row: Classified; rows: Classified[] }): Reac
         const best = timeMs !== null && rows.every((other) => (other.partBests[part] ?? Infinity) >= timeMs);
         return (
           <Figure key={part} testID={`part-${part + 1}`} size="caption" tone="ash" style={table.partCell}>
-            {timeMs !== null && `${t('part', { number: part + 1 })} `}
+            {timeMs !== null && `${t(type === 'qualifying' ? 'part' : 'sprintPart', { number: part + 1 })} `}
             <Figure size="caption" bold={best} tone={best ? 'sessionBest' : 'chalk'}>
               {formatLapTime(timeMs)}
             </Figure>
@@ -32,7 +37,7 @@ function PartTimes({ row, rows }: { row: Classified; rows: Classified[] }): Reac
   );
 }
 
-export function ClassificationTable({ rows, type }: { rows: Classified[]; type: SessionType }): ReactElement {
+export function ClassificationTable({ rows, type }: Props): ReactElement {
   const { t } = useTranslation('grandPrix');
   const wording = useWording();
   const racing = isRacing(type);
@@ -72,6 +77,7 @@ export function ClassificationTable({ rows, type }: { rows: Classified[]; type: 
             rank={row.position}
             colour={row.driver.teamColour}
             name={row.driver.fullName}
+            kind="driver"
             detail={detail(row)}
           >
             {racing ? (
@@ -89,12 +95,12 @@ export function ClassificationTable({ rows, type }: { rows: Classified[]; type: 
                   {timeOf(row)}
                 </Figure>
                 <Figure size="caption" tone="ash" style={table.wideCell}>
-                  {row.gap}
+                  {wording.gap(row.gap)}
                 </Figure>
               </View>
             )}
           </EntrantLine>
-          {inParts && <PartTimes row={row} rows={rows} />}
+          {inParts && <PartTimes row={row} rows={rows} type={type} />}
         </View>
       ))}
     </View>

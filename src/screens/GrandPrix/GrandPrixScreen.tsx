@@ -1,4 +1,4 @@
-import { useState, type ReactElement } from 'react';
+import { useEffect, useState, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 import { findMeeting } from '../../../timing/model/calendar';
@@ -17,7 +17,7 @@ import { meetingDays } from '../../utils/calendarDays';
 import { SessionResult } from './SessionResult';
 import { SessionSlot } from './SessionSlot';
 
-export function GrandPrixScreen({ route }: SeasonStackProps<'GrandPrix'>): ReactElement {
+export function GrandPrixScreen({ route, navigation }: SeasonStackProps<'GrandPrix'>): ReactElement {
   const { year, meetingKey } = route.params;
   const { t } = useTranslation(['grandPrix', 'season']);
   const wording = useWording();
@@ -31,6 +31,10 @@ export function GrandPrixScreen({ route }: SeasonStackProps<'GrandPrix'>): React
     sessions[0];
   const resultPath = chosen?.status === 'archived' ? `/api/seasons/${year}/sessions/${chosen.key}/result` : null;
   const result = useRelayQuery(resultPath, classificationSchema);
+  const title = meeting && wording.meetingName(meeting.name);
+  useEffect(() => {
+    if (title) navigation.setOptions({ title });
+  }, [navigation, title]);
 
   if (!meeting) {
     const settled = season.data && !season.data.pending && !season.fetching;
@@ -42,7 +46,7 @@ export function GrandPrixScreen({ route }: SeasonStackProps<'GrandPrix'>): React
   const whereAndWhen = [
     year === 'demo' ? t('season:demoTitle') : year,
     meeting.round && t('season:round', { round: meeting.round }),
-    meeting.circuitName,
+    wording.circuit(meeting.circuitName),
     wording.country(meeting.country),
     meetingDays(meeting, wording),
   ];

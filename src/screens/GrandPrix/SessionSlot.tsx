@@ -9,6 +9,7 @@ import { Words } from '../../components/Words';
 import { useWatch } from '../../hooks/useWatch';
 import { useWording } from '../../hooks/useWording';
 import { season as styles } from '../../styles/season.styles';
+import { table } from '../../styles/standings.styles';
 import { SESSION_TIME } from '../../utils/calendarDays';
 
 export const STATUS_ICONS: Record<SessionStatus, GlyphName> = {
@@ -49,9 +50,14 @@ export function SessionSlot({ year, session, first, last, chosen, onChoose }: Pr
           <Words size="body" bold tone={status === 'unavailable' ? 'ash' : 'chalk'}>
             {name}
           </Words>
-          <Words size="caption" tone="mist">
-            {`${wording.date(session.start, SESSION_TIME)} · ${t(`status.${status}`)}`}
-          </Words>
+          <View style={table.facts}>
+            <Words size="caption" tone="mist">
+              {wording.date(session.start, SESSION_TIME)}
+            </Words>
+            <Words testID="session-status" size="caption" tone="ash">
+              {t(`status.${status}`)}
+            </Words>
+          </View>
         </Touch>
         {(status === 'archived' || status === 'live') && (
           <ActionButton

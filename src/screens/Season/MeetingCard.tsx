@@ -3,40 +3,16 @@ import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 import type { Meeting } from '../../../timing/model/calendar';
 import { Card } from '../../components/Card';
-import { Figure } from '../../components/Figure';
 import { Glyph } from '../../components/Glyph';
 import { OnAirMark } from '../../components/OnAirMark';
 import { ResultCover } from '../../components/ResultCover';
-import { TeamStripe } from '../../components/TeamStripe';
 import { Touch } from '../../components/Touch';
 import { Words } from '../../components/Words';
 import { useCover } from '../../hooks/useCover';
 import { useWording } from '../../hooks/useWording';
 import { season as styles } from '../../styles/season.styles';
 import { meetingDays } from '../../utils/calendarDays';
-
-function Podium({ podium }: { podium: NonNullable<Meeting['podium']> }): ReactElement {
-  const { t } = useTranslation();
-  const wording = useWording();
-  return (
-    <View testID="podium" style={styles.cells}>
-      {podium.drivers.map((driver, place) => (
-        <View
-          key={driver.number}
-          role="img"
-          aria-label={t('labelled', { label: wording.ordinal(place + 1), value: driver.fullName })}
-          style={[styles.podiumCell, place > 0 && styles.ruledLeft]}
-        >
-          <Figure tone="ash">{place + 1}</Figure>
-          <TeamStripe colour={driver.teamColour} style={styles.podiumStripe} />
-          <Figure size="body" bold>
-            {driver.code}
-          </Figure>
-        </View>
-      ))}
-    </View>
-  );
-}
+import { TopThree } from './TopThree';
 
 interface Props {
   meeting: Meeting;
@@ -81,7 +57,7 @@ export function MeetingCard({ meeting, pending, onOpen }: Props): ReactElement {
           {sessions.some(({ status }) => status === 'live') && <OnAirMark />}
           <Glyph name="chevron-forward" tone="lime" />
         </View>
-        {podium && !covered && <Podium podium={podium} />}
+        {podium && !covered && <TopThree testID="podium" drivers={podium.drivers} />}
       </Touch>
       {podium && covered && <ResultCover label={t('meeting.showPodium')} onReveal={reveal} />}
     </Card>

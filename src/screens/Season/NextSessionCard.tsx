@@ -1,5 +1,6 @@
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
+import { View } from 'react-native';
 import type { Season, SeasonId } from '../../../timing/model/calendar';
 import { ActionButton } from '../../components/ActionButton';
 import { Card } from '../../components/Card';
@@ -15,6 +16,35 @@ import { season as styles } from '../../styles/season.styles';
 import { formatCountdown, meetingDays, nextUp, SESSION_TIME, type NextUp } from '../../utils/calendarDays';
 
 const LAST_HOUR_MS = 3_600_000;
+const UNITS = ['days', 'hours', 'minutes', 'seconds'] as const;
+
+function Countdown({ leftMs }: { leftMs: number }): ReactElement {
+  const { t } = useTranslation('season');
+  const written = formatCountdown(leftMs);
+  const figures = written.split(':');
+  return (
+    <View>
+      <Figure
+        role="timer"
+        testID="countdown"
+        size="hero"
+        bold
+        maxFontSizeMultiplier={1}
+        tone={leftMs < LAST_HOUR_MS ? 'sky' : 'chalk'}
+      >
+        {written}
+      </Figure>
+      <View aria-hidden style={styles.units}>
+        {UNITS.map((unit, at) => (
+          // As wide as its figure and a colon.
+          <Words key={unit} size="caption" tone="ash" style={[styles.centred, { flex: figures[at]!.length + 1 }]}>
+            {t(`next.units.${unit}`)}
+          </Words>
+        ))}
+      </View>
+    </View>
+  );
+}
 
 function StartsIn({ next: { meeting, session, startMs }, nowMs }: { next: NextUp; nowMs: number }): ReactElement {
   const { t } = useTranslation('season');
@@ -29,9 +59,7 @@ function StartsIn({ next: { meeting, session, startMs }, nowMs }: { next: NextUp
         {wording.meetingName(meeting.name)}
       </Words>
       {leftMs > 0 ? (
-        <Figure role="timer" testID="countdown" size="hero" bold tone={leftMs < LAST_HOUR_MS ? 'sky' : 'chalk'}>
-          {formatCountdown(leftMs)}
-        </Figure>
+        <Countdown leftMs={leftMs} />
       ) : (
         <Words size="title" tone="sky" bold style={styles.centred}>
           {session ? t('next.due') : t('next.thisWeekend')}
@@ -49,7 +77,7 @@ function StartsIn({ next: { meeting, session, startMs }, nowMs }: { next: NextUp
 interface Props {
   year: SeasonId;
   season: Season;
-  onMeeting: (meetingKey: number) => void;
+  onMeeting: (meetingKey: number, year: SeasonId) => void;
 }
 
 /** The session on air, or else the countdown to the next. */
@@ -89,7 +117,7 @@ export function NextSessionCard({ year, season: { meetings, onAir }, onMeeting }
   if (!next) return follow || null;
   return (
     <Card testID="next-session">
-      <Touch disabled={!ownNext} onPress={() => onMeeting(next.meeting.key)} style={styles.nextCard}>
+      <Touch onPress={() => onMeeting(next.meeting.key, following.data?.year ?? year)} style={styles.nextCard}>
         <StartsIn next={next} nowMs={nowMs} />
       </Touch>
       {follow}

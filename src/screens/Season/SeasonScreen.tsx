@@ -12,11 +12,12 @@ import { useHomeSeason } from '../../hooks/useHomeSeason';
 import { useSeason, useStandings } from '../../hooks/useSeason';
 import { season as styles } from '../../styles/season.styles';
 import type { SeasonStackProps } from '../../types/routes';
+import { LatestSessionCard } from './LatestSessionCard';
 import { MeetingList } from './MeetingList';
 import { NextSessionCard } from './NextSessionCard';
 import { SeasonToolbar } from './SeasonToolbar';
-import { LeadersCard } from './Standings/LeadersCard';
 import { StandingsPanel } from './Standings/StandingsPanel';
+import { TopThreeCard } from './Standings/TopThreeCard';
 
 type Section = 'calendar' | StandingKind;
 
@@ -26,7 +27,7 @@ const SECTIONS: Section[] = ['calendar', ...TABLES];
 interface Props {
   year: SeasonId;
   onYear: (year: SeasonId) => void;
-  onMeeting: (meetingKey: number) => void;
+  onMeeting: (meetingKey: number, year?: SeasonId) => void;
 }
 
 function SeasonPage({ year, onYear, onMeeting }: Props): ReactElement {
@@ -44,7 +45,12 @@ function SeasonPage({ year, onYear, onMeeting }: Props): ReactElement {
       onChange={setSection}
     />
   );
-  const next = season.data && <NextSessionCard year={year} season={season.data} onMeeting={onMeeting} />;
+  const next = season.data && (
+    <>
+      <NextSessionCard year={year} season={season.data} onMeeting={onMeeting} />
+      <LatestSessionCard year={year} season={season.data} />
+    </>
+  );
   const meetings = <MeetingList query={season} onMeeting={onMeeting} onDemo={() => onYear('demo')} />;
   const tables = <StandingsPanel key={year} query={standings} kind={kind} onYear={onYear} />;
 
@@ -73,7 +79,7 @@ function SeasonPage({ year, onYear, onMeeting }: Props): ReactElement {
                 {section === 'calendar' ? (
                   <>
                     {next}
-                    <LeadersCard query={standings} onOpen={() => setSection('driver')} onYear={onYear} />
+                    <TopThreeCard query={standings} onOpen={() => setSection('driver')} onYear={onYear} />
                     {meetings}
                   </>
                 ) : (
@@ -97,7 +103,7 @@ export function SeasonScreen({ route, navigation }: SeasonStackProps<'Season'>):
     <SeasonPage
       year={year}
       onYear={(chosen) => navigation.setParams({ year: chosen })}
-      onMeeting={(meetingKey) => navigation.navigate('GrandPrix', { year, meetingKey })}
+      onMeeting={(meetingKey, itsYear = year) => navigation.navigate('GrandPrix', { year: itsYear, meetingKey })}
     />
   );
 }

@@ -29,8 +29,10 @@ export function SeasonToolbar({ year, onYear, refreshing, onRefresh }: Props): R
   }));
 
   return (
-    <View style={styles.row}>
-      <Picker<SeasonId> testID="year-picker" label={t('year')} options={options} value={year} onChange={onYear} />
+    <View style={styles.toolbar}>
+      <View>
+        <Picker<SeasonId> testID="year-picker" label={t('year')} options={options} value={year} onChange={onYear} />
+      </View>
       <View style={styles.grow} />
       <Touch
         role="switch"
@@ -39,7 +41,7 @@ export function SeasonToolbar({ year, onYear, refreshing, onRefresh }: Props): R
         onPress={() => setPreferences({ hideResults: !hideResults })}
         style={styles.switch}
       >
-        <Words tone="mist" style={styles.shrink}>
+        <Words size="caption" tone="mist" style={styles.shrink}>
           {t('hideResults')}
         </Words>
         <View style={[styles.switchTrack, hideResults && styles.switchTrackOn]}>

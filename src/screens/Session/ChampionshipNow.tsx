@@ -46,7 +46,7 @@ function Tables(): ReactElement {
             ]}
           />
           {rows.map((row) => {
-            const name = row.name ?? t('now.absentCar', { number: row.id });
+            const name = row.name ?? t('car', { number: row.id });
             return (
               <View
                 key={row.id}
@@ -61,6 +61,8 @@ function Tables(): ReactElement {
                   movement={row.movement}
                   colour={row.teamColour}
                   name={name}
+                  kind={kind}
+                  detail={row.name === null ? t('now.absent') : undefined}
                   share={row.points / (rows[0]?.points || 1)}
                 >
                   <Figure testID="gained" size="caption" tone="sky" style={table.narrowCell}>

@@ -8,6 +8,7 @@ import { Figure } from '../../../components/Figure';
 import { TeamStripe } from '../../../components/TeamStripe';
 import { Touch } from '../../../components/Touch';
 import { Words } from '../../../components/Words';
+import { useWording } from '../../../hooks/useWording';
 import { table } from '../../../styles/standings.styles';
 import { PointsChart } from './PointsChart';
 
@@ -22,6 +23,7 @@ interface Props {
 /** The chart, and under it a switch for each line. */
 export function PointsByRound({ rows, kind, stages }: Props): ReactElement {
   const { t } = useTranslation('standings');
+  const wording = useWording();
   const [picked, setPicked] = useState<string[] | null>(null);
   const shownIds = picked ?? rows.slice(0, LINES_AT_FIRST).map(({ id }) => id);
   const Label = kind === 'driver' ? Figure : Words;
@@ -30,7 +32,7 @@ export function PointsByRound({ rows, kind, stages }: Props): ReactElement {
     <Card caption={t('chart.caption')}>
       <PointsChart rows={rows.filter(({ id }) => shownIds.includes(id))} kind={kind} stages={stages} />
       <View style={table.chips}>
-        {rows.map(({ id, name, teamColour }) => {
+        {rows.map(({ id, name, teamColour, points }) => {
           const shown = shownIds.includes(id);
           return (
             <Touch
@@ -47,6 +49,9 @@ export function PointsByRound({ rows, kind, stages }: Props): ReactElement {
                 <Label size="caption" bold={shown} tone={shown ? 'chalk' : 'ash'}>
                   {id}
                 </Label>
+                <Figure size="caption" tone="ash">
+                  {wording.number(points)}
+                </Figure>
               </View>
             </Touch>
           );

@@ -50,11 +50,27 @@ export function StageHeader({ stages, index, onStage, view, onView }: Props): Re
 
   return (
     <View style={styles.tightStack}>
+      <View style={styles.cells}>
+        {step(-1)}
+        <View style={styles.grow}>
+          <Picker
+            testID="stage-picker"
+            label={t('stage')}
+            face={words.after(stage)}
+            options={stages.map((option) => ({ value: option.sessionKey, label: words.short(option) }))}
+            value={stage.sessionKey}
+            onChange={onStage}
+          />
+        </View>
+        {step(1)}
+      </View>
       <View style={styles.row}>
-        <View style={[styles.grow, styles.tightStack]}>
-          <Words role="heading" testID="standings-after" size="body" bold>
-            {words.after(stage)}
-          </Words>
+        <View style={[table.facts, styles.grow]}>
+          {stage.round !== null && (
+            <Words size="caption" tone="ash" caps>
+              {t('roundShort', { round: stage.round })}
+            </Words>
+          )}
           <View style={table.tag}>
             <Glyph name={BASIS_ICONS[basis]} size={16} tone="mist" />
             <Words testID="standings-basis" size="caption" tone="mist" caps bold>
@@ -70,21 +86,6 @@ export function StageHeader({ stages, index, onStage, view, onView }: Props): Re
           onChange={onView}
         />
       </View>
-      {stages.length > 1 && (
-        <View style={styles.row}>
-          {step(-1)}
-          <View style={styles.grow}>
-            <Picker
-              testID="stage-picker"
-              label={t('stage')}
-              options={stages.map((option) => ({ value: option.sessionKey, label: words.short(option) }))}
-              value={stage.sessionKey}
-              onChange={onStage}
-            />
-          </View>
-          {step(1)}
-        </View>
-      )}
     </View>
   );
 }

@@ -1,15 +1,17 @@
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
-import type { History, Outing, Stage } from '../../../../timing/results/model';
+import type { History, Stage } from '../../../../timing/results/model';
 import { sum } from '../../../../timing/results/points';
-import { driverShares, outingsOf, type Standing } from '../../../../timing/results/standings';
+import { driverShares, type Standing } from '../../../../timing/results/standings';
 import { ShareBar } from '../../../components/EntrantLine';
 import { Figure } from '../../../components/Figure';
+import { Remark } from '../../../components/Remark';
 import { Words } from '../../../components/Words';
 import { useWording } from '../../../hooks/useWording';
 import { season } from '../../../styles/season.styles';
 import { table } from '../../../styles/standings.styles';
+import { StageResult } from './StageResult';
 import { useStandingsWording } from './useStandingsWording';
 
 const PERCENT = { style: 'percent' } as const;
@@ -23,6 +25,7 @@ interface Props {
 function DriverShares({ row, stages, drivers }: Props): ReactElement {
   const { t } = useTranslation('standings');
   const wording = useWording();
+  const words = useStandingsWording();
   const shares = driverShares(stages, row.id).map(({ driverId, points }) => ({
     name: drivers[driverId]?.fullName ?? driverId,
     points,
@@ -50,41 +53,7 @@ function DriverShares({ row, stages, drivers }: Props): ReactElement {
           </Figure>
         </View>
       ))}
-    </View>
-  );
-}
-
-function StageResult({ row, stage }: { row: Standing; stage: Stage }): ReactElement {
-  const { t } = useTranslation('standings');
-  const wording = useWording();
-  const words = useStandingsWording();
-  const outings = outingsOf(stage, row.kind, row.id).sort((a, b) => (a.position ?? 999) - (b.position ?? 999));
-
-  function finish({ position, points, retired }: Outing): string {
-    if (retired && !points) return t('detail.retired');
-    if (position !== null) return wording.ordinal(position);
-    return points === 0 ? t('detail.noPoints') : t('detail.unknown');
-  }
-  const finishes = outings.map((outing) =>
-    row.kind === 'driver' ? finish(outing) : `${outing.driverId} ${finish(outing)}`,
-  );
-  const absent = stage.outings.length > 0 ? t('detail.absent') : t('detail.unknown');
-  const total = stage.after[row.kind].find(({ id }) => id === row.id)?.points ?? 0;
-
-  return (
-    <View accessible testID={`outing-${stage.sessionKey}`} style={table.outing}>
-      <View style={season.grow}>
-        <Words size="caption" tone="ash">
-          {words.short(stage)}
-        </Words>
-        <Words bold={outings.some(({ position }) => position === 1)}>{finishes.join(' · ') || absent}</Words>
-      </View>
-      <Figure size="caption" tone="sky" style={table.narrowCell}>
-        {words.signed(sum(outings.map(({ points }) => points ?? 0)))}
-      </Figure>
-      <Figure bold style={table.cell}>
-        {wording.number(total)}
-      </Figure>
+      {unexplained < 0 && <Remark text={t('detail.deducted', { points: words.signed(unexplained) })} />}
     </View>
   );
 }

@@ -5,38 +5,46 @@ import type { StandingKind, StandingsReport } from '../../../../timing/results/m
 import { standingsAfter } from '../../../../timing/results/standings';
 import { FailureNotice } from '../../../components/FailureNotice';
 import { NoticePanel } from '../../../components/NoticePanel';
+import { Remark } from '../../../components/Remark';
 import { ResultCover } from '../../../components/ResultCover';
 import { Words } from '../../../components/Words';
 import { useCover } from '../../../hooks/useCover';
 import type { StandingsQuery } from '../../../hooks/useSeason';
 import { season as styles } from '../../../styles/season.styles';
 import { LastSeasonLink } from './LastSeasonLink';
+import { LeaderCard } from './LeaderCard';
 import { PointsByRound } from './PointsByRound';
 import { StageHeader, type StandingsView } from './StageHeader';
 import { StandingsRemarks } from './StandingsRemarks';
 import { StandingsTable } from './StandingsTable';
-import { TitleFight } from './TitleFight';
 
 function Championship({ report, kind }: { report: StandingsReport; kind: StandingKind }): ReactElement {
-  const { t } = useTranslation('standings');
+  const { t } = useTranslation(['standings', 'common']);
   const { history } = report;
   const [chosenKey, setChosenKey] = useState<number | null>(null);
   const [view, setView] = useState<StandingsView>('table');
-  const { covered, reveal } = useCover('standings');
   const chosenIndex = history.stages.findIndex(({ sessionKey }) => sessionKey === chosenKey);
   const index = chosenIndex < 0 ? history.stages.length - 1 : chosenIndex;
   const stages = useMemo(() => history.stages.slice(0, index + 1), [history, index]);
   const rows = useMemo(() => standingsAfter(history, index, kind), [history, index, kind]);
   const stage = stages[index]!;
+  // Whoever has seen one table knows the races before it, but not those after.
+  const { covered, reveal } = useCover(index, (seen) => index <= seen);
 
   return (
     <>
       <StageHeader stages={history.stages} index={index} onStage={setChosenKey} view={view} onView={setView} />
       {covered ? (
         <ResultCover label={t('show')} onReveal={reveal} />
+      ) : rows.length === 0 ? (
+        <NoticePanel compact icon="eye-off-outline" title={t('common:notPublished')} />
       ) : (
         <>
-          <TitleFight rows={rows} stage={stage} kind={kind} />
+          {stage.complete ? (
+            <LeaderCard rows={rows} stage={stage} />
+          ) : (
+            <Remark icon="alert-circle-outline" text={t('basis.incomplete.remark')} />
+          )}
           {view === 'table' ? (
             <StandingsTable rows={rows} kind={kind} stages={stages} drivers={history.drivers} />
           ) : (

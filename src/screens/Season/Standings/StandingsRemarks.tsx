@@ -14,7 +14,6 @@ export function StandingsRemarks({ report, stage }: { report: StandingsReport; s
   const endsSeason = stage.toCome?.driver === 0 && stage.basis === 'provisional';
   const remarks = [
     endsSeason ? t('remarks.finale') : t(`basis.${stage.basis}.remark`),
-    !stage.complete && t('basis.incomplete.remark'),
     stage.complete && isLatest && !report.complete && t('remarks.mayBeBehind'),
     stage.complete && !stage.everyRaceKnown && t('remarks.someWins'),
     report.missing.length > 0 &&

@@ -1,11 +1,12 @@
 import { Fragment, useState, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
-import { View } from 'react-native';
+import { View, type TextStyle } from 'react-native';
 import type { History, Stage, StandingKind } from '../../../../timing/results/model';
 import type { Standing } from '../../../../timing/results/standings';
 import { ColumnCaptions } from '../../../components/ColumnCaptions';
 import { EntrantLine } from '../../../components/EntrantLine';
 import { Figure } from '../../../components/Figure';
+import { Glyph } from '../../../components/Glyph';
 import { Touch } from '../../../components/Touch';
 import { Words } from '../../../components/Words';
 import { useWording } from '../../../hooks/useWording';
@@ -14,37 +15,61 @@ import { table } from '../../../styles/standings.styles';
 import { StandingDetail } from './StandingDetail';
 import { useStandingsWording } from './useStandingsWording';
 
+const HONOURS = ['wins', 'podiums'] as const;
+const HONOUR_ICONS = { wins: 'trophy', podiums: 'podium' } as const;
+
+function Honour({ what, text }: { what: (typeof HONOURS)[number]; text: string }): ReactElement {
+  return (
+    <View style={table.tag}>
+      <Glyph name={HONOUR_ICONS[what]} size={12} tone="ash" />
+      <Words testID={what} size="caption" tone="mist">
+        {text}
+      </Words>
+    </View>
+  );
+}
+
 interface RowProps {
   row: Standing;
-  everyRaceKnown: boolean;
+  stage: Stage;
+  pointsCell: TextStyle;
   open: boolean;
   onPress: () => void;
 }
 
-function StandingRow({ row, everyRaceKnown, open, onPress }: RowProps): ReactElement {
+function StandingRow({ row, stage, pointsCell, open, onPress }: RowProps): ReactElement {
   const { t } = useTranslation('standings');
   const wording = useWording();
   const words = useStandingsWording();
-  const counted = (what: 'wins' | 'podiums'): string[] =>
-    row[what] > 0 ? [t(what, { count: row[what], value: `${row[what]}${everyRaceKnown ? '' : '+'}` })] : [];
-  const details = [...(row.kind === 'driver' ? [row.teamName] : []), ...counted('wins'), ...counted('podiums')];
+  const name = words.name(row);
+  const team = row.kind === 'driver' ? row.teamName : '';
+  const honours = HONOURS.filter((what) => row[what] > 0);
+  const spokenHonours = honours.map((what) => t(what, { count: row[what], value: words.counted(row[what], stage) }));
   const behind = row.gapToLeader > 0 ? t('spoken.behind', { gap: wording.number(row.gapToLeader) }) : '';
 
   return (
-    <Touch aria-expanded={open} aria-label={words.sentence(row, [behind, ...details])} onPress={onPress}>
+    <Touch
+      aria-expanded={open}
+      aria-label={words.sentence({ ...row, name }, [behind, team, ...spokenHonours])}
+      onPress={onPress}
+    >
       <EntrantLine
         rank={row.ranked ? row.position : null}
         movement={row.movement}
         colour={row.teamColour}
-        name={row.name}
-        detail={details.filter(Boolean).join(' · ')}
+        name={name}
+        kind={row.kind}
+        detail={team}
+        marks={honours.map((what) => (
+          <Honour key={what} what={what} text={words.counted(row[what], stage)} />
+        ))}
         share={row.points / (row.points + row.gapToLeader || 1)}
       >
         <Figure testID="gained" size="caption" tone="sky" style={table.narrowCell}>
           {words.signed(row.gained)}
         </Figure>
         <View>
-          <Figure testID="points" size="heading" bold style={table.cell}>
+          <Figure testID="points" size="heading" bold style={pointsCell}>
             {wording.number(row.points)}
           </Figure>
           {row.gapToLeader > 0 && (
@@ -69,7 +94,7 @@ interface Props {
 export function StandingsTable({ rows, kind, stages, drivers }: Props): ReactElement {
   const { t } = useTranslation('standings');
   const [openId, setOpenId] = useState<string | null>(null);
-  const everyRaceKnown = stages.at(-1)?.everyRaceKnown ?? false;
+  const pointsCell = rows.every(({ points }) => Number.isInteger(points)) ? table.cell : table.halfPoints;
   const firstOut = rows[0]?.title === 'contender' && rows.find(({ title }) => title === 'out');
 
   return (
@@ -78,7 +103,7 @@ export function StandingsTable({ rows, kind, stages, drivers }: Props): ReactEle
         lead={t(`columns.${kind}`)}
         columns={[
           [t('columns.round'), table.narrowCell],
-          [t('columns.points'), table.cell],
+          [t('columns.points'), pointsCell],
         ]}
       />
       {rows.map((row) => {
@@ -97,7 +122,8 @@ export function StandingsTable({ rows, kind, stages, drivers }: Props): ReactEle
             <View testID={`standing-${row.id}`} style={[table.plate, open && table.opened]}>
               <StandingRow
                 row={row}
-                everyRaceKnown={everyRaceKnown}
+                stage={stages.at(-1)!}
+                pointsCell={pointsCell}
                 open={open}
                 onPress={() => setOpenId(open ? null : row.id)}
               />
@@ -106,6 +132,11 @@ export function StandingsTable({ rows, kind, stages, drivers }: Props): ReactEle
           </Fragment>
         );
       })}
+      <View aria-hidden style={table.legend}>
+        {HONOURS.map((what) => (
+          <Honour key={what} what={what} text={t(`columns.${what}`)} />
+        ))}
+      </View>
     </View>
   );
 }

@@ -14,6 +14,10 @@ export interface StandingsWording {
   short(stage: Stage): string;
   /** `+12`, `−3`; empty for none. */
   signed(points: number | null): string;
+  /** `3`, or `3+` when some races could not be read. */
+  counted(count: number, stage: Stage): string;
+  /** The figures give only a number for a driver who is in none of the races read. */
+  name(row: Standing): string;
   /** A row as a screen reader says it. */
   sentence(row: Spoken, more?: string[]): string;
 }
@@ -30,10 +34,16 @@ export function useStandingsWording(): StandingsWording {
     after: ({ meetingName, type }) =>
       t(type === 'sprint' ? 'afterSprint' : 'afterRace', { meeting: wording.meetingName(meetingName) }),
     short: ({ round, circuitName, type }) =>
-      [round && t('roundShort', { round }), circuitName, type === 'sprint' && wording.sessionName('Sprint')]
+      [
+        round && t('roundShort', { round }),
+        wording.circuit(circuitName),
+        type === 'sprint' && wording.sessionName('Sprint'),
+      ]
         .filter(Boolean)
         .join(' · '),
     signed: (value) => (value ? `${value > 0 ? '+' : '−'}${wording.number(Math.abs(value))}` : ''),
+    counted: (count, { everyRaceKnown }) => `${count}${everyRaceKnown ? '' : '+'}`,
+    name: ({ name, driverNumber }) => (name === driverNumber ? t('car', { number: name }) : name),
     sentence: ({ name, position, ranked, movement, gained, ...row }, more = []) =>
       [
         ranked ? wording.ordinal(position) : t('spoken.unranked'),
