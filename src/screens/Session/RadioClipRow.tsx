@@ -23,12 +23,7 @@ export const RadioClipRow = memo(function RadioClipRow({ clip }: { clip: TeamRad
   const name = driver?.fullName ?? t('radio.car', { number: clip.driverNumber });
 
   return (
-    <Touch
-      testID="radio-clip"
-      aria-label={t(`radio.action.${status}`, { name })}
-      onPress={() => toggleClip(clip.audioPath)}
-      style={styles.row}
-    >
+    <Touch testID="radio-clip" onPress={() => toggleClip(clip.audioPath)} style={styles.row}>
       <View style={styles.rail}>
         <View style={styles.railLine} />
         <View style={styles.node}>
@@ -48,7 +43,11 @@ export const RadioClipRow = memo(function RadioClipRow({ clip }: { clip: TeamRad
             <CircuitTime at={clip.at} />
           </View>
         </View>
-        <View style={[styles.play, status === 'playing' && styles.playing]}>
+        <View
+          role="img"
+          aria-label={t(`radio.action.${status}`)}
+          style={[styles.play, status === 'playing' && styles.playing]}
+        >
           {status === 'loading' ? (
             <Spinner />
           ) : (

@@ -14,12 +14,13 @@ export const OvertakesCard = memo(function OvertakesCard() {
     { title: t('column.passed'), share: 8, left: true },
     { title: t('column.place'), share: 7 },
   ];
-  const rows = overtakes
-    .map(({ lap, byDriver, onDriver, newPosition }, index) => ({
-      key: String(index),
+  // They are logged as each is confirmed, which is not always the order in which they were made.
+  const rows = [...overtakes]
+    .sort((one, other) => other.offsetMs - one.offsetMs)
+    .map(({ lap, byDriver, onDriver, newPosition, offsetMs }) => ({
+      key: `${offsetMs} ${byDriver} ${onDriver}`,
       cells: [String(lap), { car: byDriver }, { car: onDriver }, t('place', { place: newPosition })],
-    }))
-    .reverse();
+    }));
 
   return (
     <StrategyCard name="overtakes" topic="timing" empty={rows.length === 0} total={rows.length}>

@@ -74,7 +74,7 @@ export const DriverTiles = memo(function DriverTiles({ drivers, shown, dense }: 
               testID={`telemetry-tile-${number}`}
               role="radio"
               aria-checked={number === shown}
-              aria-label={fullName}
+              accessibilityHint={fullName}
               onPress={() => setPreferences({ selectedDriver: number })}
               style={[styles.tile, dense && styles.denseTile, number === shown && styles.shownTile]}
             >
