@@ -29,7 +29,7 @@ export const LIMITS = {
   recheckMs: 60_000,
   recheckPatienceMs: 2000,
   /** For each of the three threads that prepare a session. */
-  workerHeapMb: 512,
+  workerHeapMb: 256,
   prepareMs: 300_000,
 };
 

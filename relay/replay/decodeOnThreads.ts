@@ -29,7 +29,7 @@ async function runOnThread(job: PartJob, heapMb: number, signal: AbortSignal): P
     if (codeOf(error) !== 'ERR_WORKER_OUT_OF_MEMORY') throw signal.reason ?? error;
     throw new Failure('tooLarge', `Preparing the session needs over the limit of ${heapMb} MB of memory.`);
   } finally {
-    void worker.terminate();
+    await worker.terminate();
   }
 }
 

@@ -33,12 +33,22 @@ export interface EncodedSession {
 }
 
 const OPENING_BYTES = 100_000;
+const BLOCK_BYTES = 32_000;
+const LINE_FEED = 10;
 const SAMPLE_PARTS: Record<string, ChunkPart> = { 'Position.z': 'positions', 'CarData.z': 'cars' };
 
 const mapFiles = <T>(files: SessionFiles, change: (bytes: Uint8Array) => T): Record<string, T> =>
   Object.fromEntries(Object.entries(files).map(([topic, bytes]) => [topic, change(bytes)]));
 
 const textOf = (bytes: Uint8Array): string => new TextDecoder().decode(bytes);
+
+/** So that a file is never held twice, as bytes and as text. */
+function* blocksOf(bytes: Uint8Array): Generator<string, void> {
+  for (let start = 0; start < bytes.length;) {
+    const end = bytes.indexOf(LINE_FEED, start + BLOCK_BYTES) + 1 || bytes.length;
+    yield textOf(bytes.subarray(start, (start = end)));
+  }
+}
 
 export const jobFor = (part: ChunkPart, files: SessionFiles, header: SessionHeader): PartJob => ({
   part,
@@ -63,7 +73,7 @@ export function decodePart({ part, header, files, openings }: PartJob): DecodedP
   const minutes: Uint8Array[] = [];
   let last = emptyChunk(0);
   const keep = (chunk: Chunk): void => void minutes.push(encodePart((last = chunk), part));
-  const decoded = decodeSession(mapFiles(files, textOf), inflateWithinRatio(), keep, header, zeroUtcMs);
+  const decoded = decodeSession(mapFiles(files, blocksOf), inflateWithinRatio(), keep, header, zeroUtcMs);
   keep(carryLines(last, emptyChunk(minutes.length)));
   return { decoded, minutes };
 }

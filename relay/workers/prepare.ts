@@ -12,4 +12,8 @@ function outcomeOf(job: PartJob): PartOutcome {
   }
 }
 
-parentPort?.once('message', (job: PartJob) => parentPort?.postMessage(outcomeOf(job)));
+parentPort?.once('message', (job: PartJob) => {
+  const outcome = outcomeOf(job);
+  const buffers = 'minutes' in outcome ? outcome.minutes.map(({ buffer }) => buffer as ArrayBuffer) : [];
+  parentPort?.postMessage(outcome, buffers);
+});

@@ -25,6 +25,19 @@ function digestOf(paths, settings = '') {
   return hash.digest('hex').slice(0, 16);
 }
 
+/** esbuild leaves out zod's unused parts, such as its translations, only under this form of import. */
+const LEAN_ZOD = {
+  name: 'lean-zod',
+  setup: ({ onLoad }) =>
+    onLoad({ filter: /\.ts$/ }, ({ path }) => ({
+      loader: 'ts',
+      contents: readFileSync(path, 'utf8').replace(
+        /import \{ z(, type \w+)* \} from 'zod'/,
+        "import * as z from 'zod'",
+      ),
+    })),
+};
+
 async function bundleServer(digest) {
   const { build } = await import('esbuild');
   const { dependencies } = JSON.parse(readFileSync(join(ROOT, 'package.json'), 'utf8'));
@@ -38,8 +51,9 @@ async function bundleServer(digest) {
     format: 'esm',
     platform: 'node',
     target: 'node20',
-    // Every thread loads zod, which is quicker from one file than from its hundred.
+    // Every thread loads zod, and the whole of it takes 10 MB each time.
     external: Object.keys(dependencies).filter((name) => name !== 'zod'),
+    plugins: [LEAN_ZOD],
     define: { 'process.env.LIVE_F1_BUILD_ID': JSON.stringify(digest) },
   });
 }

@@ -8,12 +8,12 @@ import { FEED_TOPICS, FeedDecoder, MAX_SAMPLE_SKEW_MS, SPARE_TIMING_TOPIC, TOPIC
 import { mergeDelta } from './merge';
 import type { Inflate } from './samples';
 import { readSessionInfo } from './sessionInfo';
-import { readStream, withoutStrayOffsets, type StreamRecord } from './streamLines';
+import { readStream, withoutStrayOffsets, type StreamRecord, type StreamText } from './streamLines';
 import { fields } from './values';
 import { findZeroUtc } from './zeroTime';
 
 /** The text of each `.jsonStream` file that a session has, by topic. */
-export type SessionStreams = Readonly<Record<string, string | undefined>>;
+export type SessionStreams = Readonly<Record<string, StreamText | undefined>>;
 
 export type DecodedSession = Omit<ReplayManifest, 'revision'>;
 
@@ -23,7 +23,7 @@ export const ARCHIVE_TOPICS = ['SessionInfo', ...FEED_TOPICS];
 const TEST_DAY_MS = 4 * 3_600_000;
 
 /** The first whole header, since a stream can run on into the next session. */
-export function headerOf(sessionInfoStream: string): SessionHeader {
+export function headerOf(sessionInfoStream: StreamText): SessionHeader {
   let merged: unknown;
   let problem: unknown = new TypeError('The session has no readable SessionInfo');
   for (const { data } of readStream(sessionInfoStream)) {
@@ -44,7 +44,7 @@ export function* interleave<Topic extends string>(
   onSkip?: () => void,
 ): Generator<[Topic, StreamRecord], void> {
   const readers = topics.map((topic) => {
-    const stream = topic === 'TimingData' ? streams.TimingData?.trim() || streams[SPARE_TIMING_TOPIC] : streams[topic];
+    const stream = streams[topic] || (topic === 'TimingData' ? streams[SPARE_TIMING_TOPIC] : '');
     const records = withoutStrayOffsets(readStream(stream ?? '', onSkip));
     return { topic, records, next: records.next().value };
   });

@@ -27,15 +27,20 @@ export interface StreamRecord {
   data: unknown;
 }
 
-/** The records of a `.jsonStream` file. `onSkip` hears of each torn or unparsable line. */
-export function* readStream(stream: string, onSkip?: () => void): Generator<StreamRecord, void> {
-  for (const [written] of stream.matchAll(/[^\r\n]+/g)) {
-    // Also drops a byte-order mark.
-    const line = written.trim();
-    if (line === '') continue;
-    const record = readLine(line);
-    if (record) yield record;
-    else onSkip?.();
+/** A `.jsonStream` file's text: whole, or in blocks of whole lines. */
+export type StreamText = string | Iterable<string>;
+
+/** The records of a stream. `onSkip` hears of each torn or unparsable line. */
+export function* readStream(stream: StreamText, onSkip?: () => void): Generator<StreamRecord, void> {
+  for (const block of typeof stream === 'string' ? [stream] : stream) {
+    for (const [written] of block.matchAll(/[^\r\n]+/g)) {
+      // Also drops a byte-order mark.
+      const line = written.trim();
+      if (line === '') continue;
+      const record = readLine(line);
+      if (record) yield record;
+      else onSkip?.();
+    }
   }
 }
 

@@ -1,11 +1,11 @@
 import { readSamples, type Inflate, type SampleTopicName } from './samples';
-import { readStream } from './streamLines';
+import { readStream, type StreamText } from './streamLines';
 import { fields, instant, items } from './values';
 
 const VOTES = 9;
 
 /** The median of the first few lines' answers, so that one stale or broken line cannot shift a session. */
-function vote(stream: string | undefined, utcOf: (data: unknown) => number | null | undefined): number | undefined {
+function vote(stream: StreamText | undefined, utcOf: (data: unknown) => number | null | undefined): number | undefined {
   const votes: number[] = [];
   for (const { offsetMs, data } of readStream(stream ?? '')) {
     try {
@@ -20,7 +20,7 @@ function vote(stream: string | undefined, utcOf: (data: unknown) => number | nul
 
 /** The UTC time of a session's offset 0. Race control, the last resort, is only good to a second. */
 export function findZeroUtc(
-  streams: Readonly<Record<string, string | undefined>>,
+  streams: Readonly<Record<string, StreamText | undefined>>,
   inflate: Inflate,
 ): number | undefined {
   const byLastSample = (topic: SampleTopicName): number | undefined =>
