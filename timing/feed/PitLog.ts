@@ -11,6 +11,8 @@ interface Visit {
   entryMs: number;
   lap: number;
   exitMs: number | null;
+  /** A broken connection hid the entry or the exit, so only the feed's own report can time this visit. */
+  missed: 'entry' | 'exit' | null;
   /** Which of the driver's stops this was; null until the car is out again. */
   number: number | null;
   laneMs: number | null;
@@ -26,21 +28,28 @@ export class PitLog {
 
   /** The in-lap of a driver's nth stop, if it was seen. */
   inLap(driverNumber: string, stop: number): number | undefined {
-    return this.visits.get(driverNumber)?.find((visit) => visit.number === stop)?.lap;
+    const visit = this.visits.get(driverNumber)?.find(({ number }) => number === stop);
+    return visit?.missed === 'entry' && visit.laneMs === null ? undefined : visit?.lap;
   }
 
   observe(before: TimingLine, line: TimingLine): void {
-    const { now, racing } = this.context;
+    const { now, racing, snapshot } = this.context;
     const { driverNumber } = line;
-    if (line.inPit && !before.inPit) {
+    const cameOut = before.inPit && !line.inPit;
+    const stoppedUnseen = snapshot && line.stops > before.stops + Number(cameOut);
+    if ((line.inPit && !before.inPit) || stoppedUnseen) {
       const visits = this.visits.get(driverNumber) ?? [];
       const lap = racing ? before.laps + 1 : before.laps;
-      visits.push({ entryMs: now, lap, exitMs: null, number: null, laneMs: null, stationaryMs: null });
+      const missed = snapshot ? 'entry' : null;
+      visits.push({ entryMs: now, lap, exitMs: null, missed, number: null, laneMs: null, stationaryMs: null });
       this.visits.set(driverNumber, visits);
     }
     const visit = this.visits.get(driverNumber)?.at(-1);
     if (!visit) return;
-    if (before.inPit && !line.inPit) visit.exitMs = now;
+    if (cameOut || (stoppedUnseen && !line.inPit)) {
+      visit.exitMs = now;
+      if (snapshot) visit.missed ??= 'exit';
+    }
     if (line.stops > before.stops && visit.number === null && !line.inPit) {
       visit.number = line.stops;
       this.write(driverNumber, visit);
@@ -72,7 +81,9 @@ export class PitLog {
   }
 
   private report(car: string, exitMs: number, lap: unknown, laneMs: number | null, stationaryMs: number | null): void {
-    const visit = this.visits.get(car)?.findLast(({ entryMs }) => entryMs < exitMs);
+    const visit = this.visits
+      .get(car)
+      ?.findLast(({ entryMs, missed }) => entryMs < exitMs || (missed === 'entry' && entryMs === exitMs));
     if (!visit || !laneMs || exitMs > (visit.exitMs ?? exitMs) + REPORT_WINDOW_MS) return;
     if (stationaryMs === null && visit.stationaryMs !== null) return;
     visit.laneMs = laneMs;
@@ -82,8 +93,8 @@ export class PitLog {
     this.write(car, visit);
   }
 
-  private write(driverNumber: string, { entryMs, exitMs, lap, number, laneMs, stationaryMs }: Visit): void {
-    if (number === null || exitMs === null) return;
+  private write(driverNumber: string, { entryMs, exitMs, missed, lap, number, laneMs, stationaryMs }: Visit): void {
+    if (number === null || exitMs === null || (missed && laneMs === null)) return;
     const durationMs = laneMs ?? exitMs - entryMs;
     const offsetMs = exitMs - durationMs < entryMs - ENTRY_TOLERANCE_MS ? Math.max(0, exitMs - durationMs) : entryMs;
     const stop = {

@@ -22,6 +22,9 @@ export const ARCHIVE_TOPICS = ['SessionInfo', ...FEED_TOPICS];
 
 const TEST_DAY_MS = 4 * 3_600_000;
 
+export const lastsAllDay = ({ start, end }: SessionHeader): boolean =>
+  Date.parse(end) - Date.parse(start) >= TEST_DAY_MS;
+
 /** The first whole header, since a stream can run on into the next session. */
 export function headerOf(sessionInfoStream: StreamText): SessionHeader {
   let merged: unknown;
@@ -70,8 +73,7 @@ export function decodeSession(
   session: SessionHeader = headerOf(streams.SessionInfo ?? ''),
   zeroUtcMs: number = findZeroUtc(streams, inflate) ?? Date.parse(session.start),
 ): DecodedSession {
-  const allDay = Date.parse(session.end) - Date.parse(session.start) >= TEST_DAY_MS;
-  const decoder = new FeedDecoder({ type: session.type, zeroUtcMs, inflate, allDay });
+  const decoder = new FeedDecoder({ type: session.type, zeroUtcMs, inflate, allDay: lastsAllDay(session) });
   const timeline = new Timeline();
   const published = new Set<SessionTopic | null>();
   let tornLines = 0;
