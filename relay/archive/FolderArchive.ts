@@ -1,16 +1,37 @@
 import { readdir, readFile, realpath, stat } from 'node:fs/promises';
 import { join, sep } from 'node:path';
+import { LRUCache } from 'lru-cache';
 import { Failure } from '../../timing/model/failure';
-import { LIMITS, type Limits } from '../limits';
+import { LIMITS, MB, type Limits } from '../limits';
 import type { Archive } from '../ports';
 import { codeOf, SILENT, type Log } from '../runtime/log';
+import { digestOf } from '../store/files';
 import { keyframeOf } from './keyframe';
 import { checkSize, segmentsOf, STREAM_SUFFIX } from './paths';
 
+const KEYFRAME_BYTES = 20 * MB;
 const ABSENT = ['ENOENT', 'ENOTDIR', 'ENAMETOOLONG', 'ELOOP'];
+
+interface SavedFile {
+  path: string;
+  size: number;
+  /** Changes when the file does. */
+  stamp: string;
+}
 
 /** A folder in the official layout, with or without index and keyframe files. */
 export class FolderArchive implements Archive {
+  /** Keyframes merged from their streams. */
+  private readonly keyframes = new LRUCache<string, { merged: Buffer | null }, SavedFile>({
+    maxSize: KEYFRAME_BYTES,
+    sizeCalculation: ({ merged }) => merged?.length ?? 1,
+    ignoreFetchAbort: true,
+    fetchMethod: async (_stamp, _stale, { context }) => {
+      const stream = await this.contentOf(context);
+      return { merged: stream && (await keyframeOf(stream)) };
+    },
+  });
+
   constructor(
     private readonly folder: string,
     private readonly limits: Limits = LIMITS,
@@ -18,10 +39,10 @@ export class FolderArchive implements Archive {
   ) {}
 
   async read(path: string): Promise<Buffer | null> {
-    const file = await this.readSaved(path);
-    if (file || !path.endsWith('.json')) return file;
-    const stream = await this.readSaved(path.replace(/\.json$/, STREAM_SUFFIX));
-    return stream && keyframeOf(stream);
+    const file = await this.find(path);
+    if (file) return this.contentOf(file);
+    const stream = path.endsWith('.json') && (await this.find(path.replace(/\.json$/, STREAM_SUFFIX)));
+    return stream ? (await this.keyframes.forceFetch(stream.stamp, { context: stream })).merged : null;
   }
 
   async sessionPaths(year: number): Promise<string[]> {
@@ -36,31 +57,31 @@ export class FolderArchive implements Archive {
   }
 
   async stamp(sessionPath: string): Promise<string> {
-    const stampOf = (name: string): Promise<string | null> =>
-      this.open(sessionPath + name, async (file) => {
-        const { size, mtimeMs } = await stat(file);
-        return `${name} ${size} ${mtimeMs}`;
-      });
     const streams = (await this.list(sessionPath)).filter((name) => /\.jsonStream$/i.test(name));
-    return (await Promise.all(streams.map(stampOf))).join();
+    const files = await Promise.all(streams.map((name) => this.fileAt(sessionPath + name)));
+    return files.map((file) => file?.stamp).join();
   }
 
   /** A file's name may have been saved in another letter case. */
-  private async readSaved(path: string): Promise<Buffer | null> {
-    const file = await this.readExactly(path);
-    if (file) return file;
+  private async find(path: string): Promise<SavedFile | null> {
     const folder = path.slice(0, path.lastIndexOf('/') + 1);
-    const saved = (await this.list(folder)).find((name) => (folder + name).toLowerCase() === path.toLowerCase());
-    return saved && folder + saved !== path ? this.readExactly(folder + saved) : null;
+    let file = await this.fileAt(path);
+    for (const name of file ? [] : await this.list(folder)) {
+      if ((folder + name).toLowerCase() === path.toLowerCase()) file ??= await this.fileAt(folder + name);
+    }
+    if (file) checkSize(path, file.size, this.limits);
+    return file;
   }
 
-  private readExactly(path: string): Promise<Buffer | null> {
-    return this.open(path, async (file) => {
-      const facts = await stat(file);
-      if (!facts.isFile()) return null;
-      checkSize(path, facts.size, this.limits);
-      return readFile(file);
-    });
+  private async fileAt(path: string): Promise<SavedFile | null> {
+    const facts = await this.open(path, (file) => stat(file));
+    return facts?.isFile()
+      ? { path, size: facts.size, stamp: digestOf(`${path} ${facts.size} ${facts.mtimeMs}`) }
+      : null;
+  }
+
+  private contentOf({ path }: SavedFile): Promise<Buffer | null> {
+    return this.open(path, (file) => readFile(file));
   }
 
   private async list(path: string): Promise<string[]> {

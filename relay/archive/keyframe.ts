@@ -1,6 +1,7 @@
 import { setImmediate } from 'node:timers/promises';
 import { mergeDelta } from '../../timing/feed/merge';
 import { readStream } from '../../timing/feed/streamLines';
+import { blocksOf } from './blocks';
 
 const LINES_PER_TURN = 200;
 
@@ -8,7 +9,7 @@ const LINES_PER_TURN = 200;
 export async function keyframeOf(stream: Buffer): Promise<Buffer | null> {
   let state: unknown;
   let lines = 0;
-  for (const { data } of readStream(stream.toString())) {
+  for (const { data } of readStream(blocksOf(stream))) {
     try {
       state = mergeDelta(state, data);
     } catch {

@@ -6,6 +6,7 @@ import { SESSION_TOPICS } from '../../timing/model/events';
 import { Failure } from '../../timing/model/failure';
 import { emptyChunk, encodePart, joinParts, type Chunk, type ChunkPart } from '../../timing/replay/chunk';
 import { carryLines } from '../../timing/replay/LineReader';
+import { blocksOf } from '../archive/blocks';
 import { inflateBatch } from '../archive/inflate';
 import { LIMITS } from '../limits';
 
@@ -33,22 +34,12 @@ export interface EncodedSession {
 }
 
 const OPENING_BYTES = 100_000;
-const BLOCK_BYTES = 32_000;
-const LINE_FEED = 10;
 const SAMPLE_PARTS: Record<string, ChunkPart> = { 'Position.z': 'positions', 'CarData.z': 'cars' };
 
 const mapFiles = <T>(files: SessionFiles, change: (bytes: Uint8Array) => T): Record<string, T> =>
   Object.fromEntries(Object.entries(files).map(([topic, bytes]) => [topic, change(bytes)]));
 
 const textOf = (bytes: Uint8Array): string => new TextDecoder().decode(bytes);
-
-/** So that a file is never held twice, as bytes and as text. */
-function* blocksOf(bytes: Uint8Array): Generator<string, void> {
-  for (let start = 0; start < bytes.length;) {
-    const end = bytes.indexOf(LINE_FEED, start + BLOCK_BYTES) + 1 || bytes.length;
-    yield textOf(bytes.subarray(start, (start = end)));
-  }
-}
 
 export const jobFor = (part: ChunkPart, files: SessionFiles, header: SessionHeader): PartJob => ({
   part,
