@@ -194,6 +194,7 @@ describe('order', () => {
       swap(50, 2, 1),
       swap(52, 1, 2),
       swap(100, 2, 1),
+      timing(110, 1, { Sectors: { 0: { Value: '30.000' } } }),
       timing(199, 2, { InPit: true }),
       swap(200, 1, 2),
     ]);
