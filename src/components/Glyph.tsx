@@ -8,9 +8,10 @@ interface Props {
   name: GlyphName;
   size?: number;
   tone?: Tone;
+  testID?: string;
 }
 
 /** A decorative icon: the control or text beside it carries the meaning. */
-export function Glyph({ name, size = 22, tone = 'chalk' }: Props): ReactElement {
-  return <Ionicons aria-hidden name={name} size={size} color={palette[tone]} />;
+export function Glyph({ name, size = 22, tone = 'chalk', testID }: Props): ReactElement {
+  return <Ionicons aria-hidden testID={testID} name={name} size={size} color={palette[tone]} />;
 }

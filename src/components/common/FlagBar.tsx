@@ -6,7 +6,7 @@ import { timeToBeat } from '../../../timing/leaderboard/timedLaps';
 import { isRacing } from '../../../timing/model/calendar';
 import { safetyCarComingIn } from '../../../timing/raceControl/trackFlags';
 import { useSessionFrame, useSessionSource } from '../../hooks/useSessionFrame';
-import { partName } from '../../screens/Session/Leaderboard/rowSentence';
+import { partName } from '../../screens/Session/Leaderboard/partName';
 import { palette, radii, space, type Tone } from '../../styles/tokens';
 import { formatDuration, formatLapTime } from '../../utils/lapTime';
 import { Figure } from '../Figure';
@@ -57,11 +57,10 @@ function TrackFlag(): ReactElement {
 function Progress(): ReactElement | null {
   const { t } = useTranslation('leaderboard');
   const { type } = useSessionSource().header;
-  const written = useSessionFrame(({ clock: { lap, totalLaps }, qualifying }) =>
-    qualifying
-      ? partName({ t, type }, qualifying.part)
-      : lap && (totalLaps ? t('lapOf', { lap, totalLaps }) : t('lap', { lap })),
-  );
+  const part = useSessionFrame(({ qualifying }) => qualifying?.part);
+  const lap = useSessionFrame(({ clock }) => clock.lap);
+  const totalLaps = useSessionFrame(({ clock }) => clock.totalLaps);
+  const written = part ? partName({ t, type }, part) : lap && t(totalLaps ? 'lapOf' : 'lap', { lap, totalLaps });
   return written ? (
     <Figure testID="status-lap" size="body" bold>
       {written}

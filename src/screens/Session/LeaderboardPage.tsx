@@ -1,14 +1,17 @@
 import { useCallback, useState, type ReactElement } from 'react';
 import { View } from 'react-native';
 import { TopicGate } from '../../components/TopicGate';
+import { useSize } from '../../hooks/useSize';
 import { setPreferences, usePreferencesStore } from '../../store/usePreferencesStore';
 import { frame } from '../../styles/frame.styles';
+import type { Size } from '../../types/map';
+import { ChampionshipNow } from './ChampionshipNow';
 import { DriverDetail } from './DriverDetail/DriverDetail';
 import { SubviewBar } from './Leaderboard/SubviewBar';
 import { TableTools, TOOLS_HEIGHT } from './Leaderboard/TableTools';
 import { TimingTable, useTableLayout } from './Leaderboard/TimingTable';
 
-function Leaderboard({ width, height }: { width: number; height: number }): ReactElement {
+function Leaderboard({ width, height }: Size): ReactElement {
   const selected = usePreferencesStore(({ selectedDriver }) => selectedDriver);
   const [view, setView] = useState<'table' | 'driver' | 'championship'>('table');
   const [countFromDriver, setCountFromDriver] = useState(false);
@@ -24,7 +27,7 @@ function Leaderboard({ width, height }: { width: number; height: number }): Reac
     return (
       <>
         <SubviewBar driverNumber={driverNumber} onClose={() => setView('table')} />
-        {driverNumber !== null && <DriverDetail driverNumber={driverNumber} />}
+        {driverNumber === null ? <ChampionshipNow /> : <DriverDetail driverNumber={driverNumber} />}
       </>
     );
   }
@@ -42,10 +45,10 @@ function Leaderboard({ width, height }: { width: number; height: number }): Reac
 }
 
 export function LeaderboardPage(): ReactElement {
-  const [size, setSize] = useState<{ width: number; height: number } | null>(null);
+  const [size, measuring] = useSize();
   return (
-    <View style={frame.fill} onLayout={({ nativeEvent: { layout } }) => layout.width > 0 && setSize(layout)}>
-      <TopicGate topic="timing">{size && <Leaderboard width={size.width} height={size.height} />}</TopicGate>
+    <View style={frame.fill} {...measuring}>
+      <TopicGate topic="timing">{size.width > 0 && <Leaderboard {...size} />}</TopicGate>
     </View>
   );
 }

@@ -11,7 +11,7 @@ import { useSessionFrame, useSessionSource } from '../../../hooks/useSessionFram
 import { useWording } from '../../../hooks/useWording';
 import { detail } from '../../../styles/driverDetail.styles';
 import { formatLapTime } from '../../../utils/lapTime';
-import { partName } from '../Leaderboard/rowSentence';
+import { partName } from '../Leaderboard/partName';
 import { GapTrend } from './GapTrend';
 import { LapCaptions, LapRow } from './LapRow';
 import { StintList } from './StintList';

@@ -1,9 +1,10 @@
 import { memo, type ReactElement } from 'react';
-import { Text, View } from 'react-native';
+import { Text, type TextStyle } from 'react-native';
 import type { Activity } from '../../../../timing/leaderboard/activity';
 import { signedSeconds } from '../../../../timing/leaderboard/gaps';
 import { Glyph } from '../../../components/Glyph';
 import { useSessionFrame } from '../../../hooks/useSessionFrame';
+import { looks } from '../../../styles/leaderboard.styles';
 import { useTable } from './tableContext';
 
 /** Longer than this is a red flag or a repair, where a running timer would only be noise. */
@@ -27,23 +28,21 @@ interface Props {
 export const ActivityCell = memo(function ActivityCell({ activity, pitEntryMs, delta, leftIn }: Props): ReactElement {
   const { styles, t, racing, layout } = useTable();
   let content: ReactElement | string = activity ? t(`activity.${activity}`, { part: leftIn }) : '';
-  let look = activity === 'timedLap' ? styles.strong : styles.quiet;
+  let look: TextStyle = activity === 'timedLap' ? looks.strong : looks.quiet;
   if (activity === 'inPit' && racing) {
-    look = styles.inLane;
+    look = looks.inLane;
     if (pitEntryMs !== null) content = <InTheLane entryMs={pitEntryMs} />;
   } else if (activity === 'pitOut') {
-    look = styles.accent;
+    look = looks.accent;
   } else if (activity === 'timedLap' && delta === 'slow') {
-    [content, look] = [t('activity.slowLap'), styles.quiet];
+    [content, look] = [t('activity.slowLap'), looks.quiet];
   } else if (activity === 'timedLap' && typeof delta === 'number') {
-    [content, look] = [signedSeconds(delta), delta < 0 ? styles.up : styles.down];
+    [content, look] = [signedSeconds(delta), delta < 0 ? looks.up : looks.down];
   }
   return (
-    <View style={styles.activity}>
-      {activity === 'finished' && <Glyph name="flag" size={Math.round(11 * layout.scale)} tone="mist" />}
-      <Text testID="pit" allowFontScaling={false} numberOfLines={1} style={[styles.tag, look]}>
-        {content}
-      </Text>
-    </View>
+    <Text testID="pit" allowFontScaling={false} style={[styles.tag, styles.boxes.activity, looks.hugging, look]}>
+      {activity === 'finished' && <Glyph name="flag" size={Math.round(10 * layout.scale)} tone="mist" />}
+      {content}
+    </Text>
   );
 });

@@ -1,8 +1,19 @@
 import { memo, type ReactElement } from 'react';
-import { Text, View } from 'react-native';
-import { partName } from './rowSentence';
+import { Text, View, type TextStyle } from 'react-native';
+import type { Column } from './arrangements';
+import { partName } from './partName';
 import { useTable } from './tableContext';
-import type { Column } from './tableLayout';
+import { CAPTION_HEIGHT, isWords, type CellPlace } from './tableLayout';
+
+/** A caption may be this much wider than its figures. */
+const OVERHANG = 20;
+
+function placeOf({ column, band, left, width }: CellPlace, scale: number): TextStyle {
+  const box = { top: band * CAPTION_HEIGHT * scale, width: width + OVERHANG };
+  return isWords(column) || column === 'tyre'
+    ? { ...box, left }
+    : { ...box, left: left - OVERHANG, textAlign: 'right' };
+}
 
 /** For the eye only: each row tells a screen reader what its figures are. */
 export const Captions = memo(function Captions({ gapsFromCode }: { gapsFromCode: string | undefined }): ReactElement {
@@ -14,16 +25,10 @@ export const Captions = memo(function Captions({ gapsFromCode }: { gapsFromCode:
   };
   return (
     <View aria-hidden style={styles.captions}>
-      {layout.bands.map((band, index) => (
-        <View key={index} style={styles.band}>
-          {band.map(({ column }) => (
-            <View key={column} style={[styles.columns[column], styles.unruled]}>
-              <Text allowFontScaling={false} numberOfLines={1} style={styles.caption}>
-                {caption(column)}
-              </Text>
-            </View>
-          ))}
-        </View>
+      {layout.cells.map((cell) => (
+        <Text key={cell.column} allowFontScaling={false} style={[styles.caption, placeOf(cell, layout.scale)]}>
+          {caption(cell.column)}
+        </Text>
       ))}
     </View>
   );

@@ -1,6 +1,7 @@
 import { memo, type ReactElement } from 'react';
 import { Text, View } from 'react-native';
 import { Glyph } from '../../../components/Glyph';
+import { looks } from '../../../styles/leaderboard.styles';
 import { useTable } from './tableContext';
 
 interface Props {
@@ -15,46 +16,35 @@ interface Props {
   investigated: boolean;
 }
 
+const [UP, DOWN] = ['▲', '▼'];
+
 export const DriverCell = memo(function DriverCell(props: Props): ReactElement {
   const { code, dimmed, gained, dropZone, fastest, penalty, investigated } = props;
   const { styles, racing, layout } = useTable();
   const size = Math.round(12 * layout.scale);
   return (
-    <View style={styles.driver}>
-      <Text allowFontScaling={false} style={[styles.code, dimmed && styles.dimmed]}>
+    <View style={[styles.parts, styles.boxes.driver]}>
+      <Text allowFontScaling={false} style={[styles.code, dimmed && looks.quiet]}>
         {code}
       </Text>
       {dropZone && (
-        <View testID="drop-zone">
-          <Glyph name="caret-down" size={size} tone="stop" />
-        </View>
+        <Text testID="drop-zone" allowFontScaling={false} style={[styles.note, looks.dropZone]}>
+          {DOWN}
+        </Text>
       )}
       {racing && (
-        <View testID="gained" style={styles.gained}>
-          {gained !== 0 && (
-            <>
-              <Glyph name={gained > 0 ? 'caret-up' : 'caret-down'} size={size - 2} tone={gained > 0 ? 'sky' : 'ash'} />
-              <Text allowFontScaling={false} style={[styles.note, gained > 0 && styles.accent]}>
-                {Math.abs(gained)}
-              </Text>
-            </>
-          )}
-        </View>
+        <Text testID="gained" allowFontScaling={false} style={[styles.gained, gained > 0 && looks.accent]}>
+          {gained !== 0 && `${gained > 0 ? UP : DOWN}${Math.abs(gained)}`}
+        </Text>
       )}
-      {fastest && (
-        <View testID="fastest-lap">
-          <Glyph name="stopwatch" size={size} tone="sessionBest" />
-        </View>
-      )}
+      {fastest && <Glyph testID="fastest-lap" name="stopwatch" size={size} tone="sessionBest" />}
       {racing && penalty !== '' && (
         <Text testID="penalty" allowFontScaling={false} style={styles.penalty}>
           {penalty}
         </Text>
       )}
       {racing && penalty === '' && investigated && (
-        <View testID="investigation">
-          <Glyph name="alert-circle-outline" size={size + 1} tone="mist" />
-        </View>
+        <Glyph testID="investigation" name="alert-circle-outline" size={size + 1} tone="mist" />
       )}
     </View>
   );

@@ -1,36 +1,33 @@
 import { memo, type ReactElement } from 'react';
-import { Text } from 'react-native';
+import { Text, type TextStyle } from 'react-native';
 import type { TimeStatus } from '../../../../timing/model/session';
 import { timeColours } from '../../../styles/leaderboard.styles';
 import { formatLapTime, formatSectorTime } from '../../../utils/lapTime';
+import type { Column } from './arrangements';
 import { useTable } from './tableContext';
 
 interface Props {
+  column: Column;
   timeMs: number | null;
   status?: TimeStatus;
-  /** `quiet` is for what is past or out of the running; `strong` for the lap being driven and the ranking time. */
-  weight?: 'quiet' | 'plain' | 'strong';
-  sector?: boolean;
-  testID?: string;
+  look: TextStyle;
+  testID: string;
 }
 
-export const TimeCell = memo(function TimeCell({
-  timeMs,
-  status = 'normal',
-  weight = 'plain',
-  sector,
-  testID,
-}: Props): ReactElement {
+/** A lap that includes a long wait in the garage gives up its last decimals. */
+const LAP_CHARACTERS = 8;
+
+export const TimeCell = memo(function TimeCell({ column, timeMs, status, look, testID }: Props): ReactElement {
   const { styles } = useTable();
-  const written = sector ? formatSectorTime(timeMs) : formatLapTime(timeMs).slice(0, 8);
-  const colours = timeMs === null ? null : timeColours[status];
+  const sector = column.startsWith('sector');
+  const colours = timeMs !== null && status && timeColours[status];
   return (
     <Text
       testID={testID}
       allowFontScaling={false}
-      style={[sector ? styles.sectorTime : styles.lapTime, styles[weight], colours]}
+      style={[sector ? styles.figure : styles.lapTime, styles.boxes[column], look, colours]}
     >
-      {written}
+      {sector ? formatSectorTime(timeMs) : formatLapTime(timeMs).slice(0, LAP_CHARACTERS).replace(/\.$/, '')}
     </Text>
   );
 });

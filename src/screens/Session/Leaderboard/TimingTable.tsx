@@ -1,19 +1,18 @@
 import { useMemo, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
-import { ScrollView, useWindowDimensions } from 'react-native';
-import { useShallow } from 'zustand/react/shallow';
+import { ScrollView, useWindowDimensions, View } from 'react-native';
 import { isQualifying, isRacing } from '../../../../timing/model/calendar';
-import { stewardMarks } from '../../../../timing/raceControl/stewardMarks';
 import { useSessionFrame, useSessionSource } from '../../../hooks/useSessionFrame';
 import { useWording } from '../../../hooks/useWording';
 import { usePreferencesStore } from '../../../store/usePreferencesStore';
 import { tableStyles } from '../../../styles/leaderboard.styles';
+import { remembered } from '../../../utils/remembered';
 import { Captions } from './Captions';
-import { rowFacts } from './rowFacts';
-import { TableContext, useTable, type Table } from './tableContext';
+import { rowFactsReader } from './rowFacts';
+import { rowSpeaker } from './rowSentence';
+import { SlidingRows } from './SlidingRows';
+import { TableContext, type Table } from './tableContext';
 import { tableLayout, type TableLayout } from './tableLayout';
-import { TimingRow } from './TimingRow';
-import { useMaySlide } from './useRowSlide';
 
 export function useTableLayout(width: number, height: number): TableLayout {
   const { type } = useSessionSource().header;
@@ -27,54 +26,31 @@ export function useTableLayout(width: number, height: number): TableLayout {
   );
 }
 
-interface RowsProps {
+interface Props extends Pick<Table, 'layout' | 'onPressRow'> {
   /** The car that gaps are counted from, in place of the leader. */
   gapsFrom: string | null;
-  onPressRow: (driverNumber: string) => void;
 }
 
-function Rows({ gapsFrom, onPressRow }: RowsProps): ReactElement[] {
-  const { racing } = useTable();
-  const selected = usePreferencesStore(({ selectedDriver }) => selectedDriver);
-  const state = useSessionFrame(
-    useShallow(({ lines, drivers, qualifying, phase, laps, messages, pitStops }) => ({
-      lines,
-      drivers,
-      qualifying,
-      phase,
-      laps,
-      messages,
-      pitStops,
-    })),
-  );
-  const { messages, pitStops } = state;
-  const marks = useMemo(() => stewardMarks(messages, racing ? pitStops : []), [messages, pitStops, racing]);
-  const maySlide = useMaySlide();
-  return rowFacts(state, racing, marks, gapsFrom).map((facts) => (
-    <TimingRow
-      key={facts.line.driverNumber}
-      {...facts}
-      selected={facts.line.driverNumber === selected}
-      onPress={onPressRow}
-      maySlide={maySlide}
-    />
-  ));
-}
-
-export function TimingTable({ layout, ...rows }: RowsProps & { layout: TableLayout }): ReactElement {
-  const { t } = useTranslation('leaderboard');
+export function TimingTable({ layout, gapsFrom, onPressRow }: Props): ReactElement {
+  const { t: translate } = useTranslation('leaderboard');
   const wording = useWording();
   const { type } = useSessionSource().header;
-  const gapsFromCode = useSessionFrame(({ drivers }) => drivers[rows.gapsFrom ?? '']?.code);
-  const table = useMemo<Table>(
-    () => ({ type, racing: isRacing(type), layout, styles: tableStyles(layout), t, wording }),
-    [type, layout, t, wording],
-  );
+  const gapsFromCode = useSessionFrame(({ drivers }) => drivers[gapsFrom ?? '']?.code);
+  const table = useMemo((): Table => {
+    // Rows say the same few things again and again, so each is translated once.
+    const t = remembered(translate);
+    const speech = { t, wording, type, racing: isRacing(type) };
+    const factsAt = rowFactsReader(speech.racing, gapsFrom);
+    return { ...speech, layout, styles: tableStyles(layout), factsAt, sentenceOf: rowSpeaker(speech), onPressRow };
+  }, [type, layout, translate, wording, gapsFrom, onPressRow]);
   return (
     <TableContext value={table}>
       <Captions gapsFromCode={gapsFromCode} />
       <ScrollView testID="timing-rows" showsVerticalScrollIndicator={false}>
-        <Rows {...rows} />
+        <SlidingRows />
+        {layout.rules.map((left) => (
+          <View key={left} style={[table.styles.rule, { left }]} />
+        ))}
       </ScrollView>
     </TableContext>
   );

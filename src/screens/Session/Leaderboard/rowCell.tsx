@@ -3,27 +3,31 @@ import { Text, View, type TextStyle } from 'react-native';
 import { isCloseBehind } from '../../../../timing/leaderboard/gaps';
 import { MINI_SECTOR, type Compound } from '../../../../timing/model/session';
 import { TyreMark } from '../../../components/TyreMark';
+import { looks } from '../../../styles/leaderboard.styles';
 import { ActivityCell } from './ActivityCell';
+import { SECTORS, type Column } from './arrangements';
 import { DriverCell } from './DriverCell';
 import { MiniSectors } from './MiniSectors';
-import { isOut, placesGained, rankingLap, type RowFacts } from './rowFacts';
-import { partName } from './rowSentence';
+import { partName } from './partName';
+import { placesGained, rankingLap, type RowFacts } from './rowFacts';
 import { useTable, type Table } from './tableContext';
-import type { Column } from './tableLayout';
 import { TimeCell } from './TimeCell';
 
-const Plain = memo(function Plain({
-  text,
-  look,
-  testID,
-}: {
+interface PlainProps {
+  column: Column;
   text: string;
   look: TextStyle;
-  testID: string;
-}): ReactElement {
+  testID?: string;
+}
+
+const Plain = memo(function Plain({ column, text, look, testID = column }: PlainProps): ReactElement {
   const { styles } = useTable();
   return (
-    <Text testID={testID} allowFontScaling={false} numberOfLines={1} style={[styles.figure, look]}>
+    <Text
+      testID={testID}
+      allowFontScaling={false}
+      style={[styles.figure, styles.boxes[column], styles.squeezed(column, text), look]}
+    >
       {text}
     </Text>
   );
@@ -32,9 +36,9 @@ const Plain = memo(function Plain({
 const Tyre = memo(function Tyre({ compound, age }: { compound: Compound; age: number | null }): ReactElement {
   const { styles, layout } = useTable();
   return (
-    <View testID="tyre" style={styles.tyre}>
+    <View testID="tyre" style={[styles.parts, styles.boxes.tyre]}>
       {(age !== null || compound !== 'UNKNOWN') && (
-        <TyreMark compound={compound} size={Math.round(18 * layout.scale)} />
+        <TyreMark compound={compound} size={Math.round(17 * layout.scale)} />
       )}
       <Text allowFontScaling={false} style={styles.note}>
         {age}
@@ -45,44 +49,38 @@ const Tyre = memo(function Tyre({ compound, age }: { compound: Compound; age: nu
 
 function sectorCell({ line }: RowFacts, index: 0 | 1 | 2): ReactElement {
   const { timeMs, status } = line.sectors[index];
-  const fromLastLap = line.sectors[2].timeMs !== null;
+  const column = SECTORS[index];
+  const look = line.sectors[2].timeMs === null ? looks.strong : looks.quiet;
   return (
     <>
-      <TimeCell
-        sector
-        testID={`sector-${index + 1}`}
-        timeMs={timeMs}
-        status={status}
-        weight={fromLastLap ? 'quiet' : 'strong'}
-      />
-      <MiniSectors letters={line.miniSectors.split(MINI_SECTOR.divider)[index] ?? ''} />
+      <TimeCell column={column} testID={`sector-${index + 1}`} timeMs={timeMs} status={status} look={look} />
+      <MiniSectors column={column} letters={line.miniSectors.split(MINI_SECTOR.divider)[index] ?? ''} />
     </>
   );
 }
 
-function rankingCell(facts: RowFacts): ReactElement {
-  const status = facts.fastest ? 'overallBest' : 'normal';
-  return (
-    <TimeCell
-      testID="best-lap"
-      timeMs={rankingLap(facts.line)}
-      status={status}
-      weight={isOut(facts) ? 'quiet' : 'strong'}
-    />
-  );
-}
+const rankingCell = ({ line, fastest, out }: RowFacts, column: Column): ReactElement => (
+  <TimeCell
+    column={column}
+    testID="best-lap"
+    timeMs={rankingLap(line)}
+    status={fastest ? 'overallBest' : 'normal'}
+    look={out ? looks.quiet : looks.strong}
+  />
+);
 
-function partCell(facts: RowFacts, part: number): ReactElement {
-  if (part === (facts.line.qualiPart ?? 1)) return rankingCell(facts);
-  return <TimeCell testID={`part-${part}`} timeMs={facts.line.partBests[part - 1] ?? null} weight="quiet" />;
+function partCell(facts: RowFacts, part: 1 | 2 | 3): ReactElement {
+  const { qualiPart, partBests } = facts.line;
+  const column = `part${part}` as const;
+  if (part === (qualiPart ?? 1)) return rankingCell(facts, column);
+  return <TimeCell column={column} testID={`part-${part}`} timeMs={partBests[part - 1] ?? null} look={looks.quiet} />;
 }
 
 /** What goes in one column of a row. Each part takes plain values, so it is drawn again only when they change. */
 export function rowCell(column: Column, facts: RowFacts, table: Table): ReactElement {
-  const { styles, t, wording, racing } = table;
-  const { line, penalty } = facts;
-  const out = isOut(facts);
-  const look = out ? styles.quiet : styles.plain;
+  const { t, wording, racing } = table;
+  const { line, penalty, out } = facts;
+  const look = out ? looks.quiet : looks.plain;
   switch (column) {
     case 'driver':
       return (
@@ -106,30 +104,25 @@ export function rowCell(column: Column, facts: RowFacts, table: Table): ReactEle
         />
       );
     case 'gap':
-      return <Plain testID="gap" text={wording.gap(facts.gap)} look={racing && !out ? styles.strong : look} />;
+      return <Plain column={column} text={wording.gap(facts.gap)} look={racing && !out ? looks.strong : look} />;
     case 'interval': {
       const close = racing && !out && !line.finished && isCloseBehind(line);
       return (
         <Plain
-          testID="interval"
+          column={column}
           text={line.position === 1 ? '' : wording.gap(line.interval)}
-          look={close ? styles.close : look}
+          look={close ? looks.close : look}
         />
       );
     }
     case 'lastLap':
       return (
-        <TimeCell
-          testID="last-lap"
-          timeMs={line.lastLap}
-          status={line.lastLapStatus}
-          weight={out ? 'quiet' : 'plain'}
-        />
+        <TimeCell column={column} testID="last-lap" timeMs={line.lastLap} status={line.lastLapStatus} look={look} />
       );
     case 'bestLap':
-      return rankingCell(facts);
+      return rankingCell(facts, column);
     case 'bestLapNumber':
-      return <Plain testID="best-lap-number" text={`${line.bestLapNumber ?? ''}`} look={styles.quiet} />;
+      return <Plain column={column} testID="best-lap-number" text={`${line.bestLapNumber ?? ''}`} look={looks.quiet} />;
     case 'sector1':
       return sectorCell(facts, 0);
     case 'sector2':
@@ -145,8 +138,8 @@ export function rowCell(column: Column, facts: RowFacts, table: Table): ReactEle
     case 'tyre':
       return <Tyre compound={line.compound} age={line.tyreAge} />;
     case 'stops':
-      return <Plain testID="stops" text={`${line.stops}`} look={line.stops > 0 && racing ? look : styles.quiet} />;
+      return <Plain column={column} text={`${line.stops}`} look={line.stops > 0 && racing ? look : looks.quiet} />;
     case 'laps':
-      return <Plain testID="laps" text={`${line.laps}`} look={look} />;
+      return <Plain column={column} text={`${line.laps}`} look={look} />;
   }
 }

@@ -2,7 +2,8 @@ import { activityOf, type Activity } from '../../../../timing/leaderboard/activi
 import { gapFrom } from '../../../../timing/leaderboard/gaps';
 import { fastestLapHolder, isInDropZone, lapDelta } from '../../../../timing/leaderboard/timedLaps';
 import type { Driver, SessionState, TimingLine } from '../../../../timing/model/session';
-import type { StewardMark } from '../../../../timing/raceControl/stewardMarks';
+import { stewardMarks, type StewardMark } from '../../../../timing/raceControl/stewardMarks';
+import { lastAnswerOf, reused } from '../../../utils/remembered';
 
 /** Everything that one row shows. A row is drawn again only when one of these changes. */
 export interface RowFacts {
@@ -10,6 +11,8 @@ export interface RowFacts {
   driver: Driver;
   gap: string;
   activity: Activity | null;
+  /** No longer in the running. */
+  out: boolean;
   delta: number | 'slow' | null;
   dropZone: boolean;
   fastest: boolean;
@@ -21,35 +24,43 @@ function penaltyOf(mark: StewardMark | undefined): RowFacts['penalty'] {
   return (['disqualified', 'stopGo', 'driveThrough'] as const).find((kind) => mark?.[kind]) ?? (mark?.penaltyS || null);
 }
 
-export function rowFacts(
-  state: Pick<SessionState, 'lines' | 'drivers' | 'qualifying' | 'phase' | 'laps'>,
-  racing: boolean,
-  marks: Record<string, StewardMark>,
-  gapsFrom: string | null,
-): RowFacts[] {
-  const { lines, drivers, qualifying, phase } = state;
-  const reference = lines.find(({ driverNumber }) => driverNumber === gapsFrom);
-  const fastest = fastestLapHolder(lines);
-  return lines.flatMap((line) => {
-    const driver = drivers[line.driverNumber];
-    const mark = marks[line.driverNumber];
-    if (!driver) return [];
-    return {
-      line,
-      driver,
-      gap: reference ? gapFrom(lines, reference, line, racing) : line.gapToLeader,
-      activity: activityOf(line, racing, phase),
-      delta: racing ? null : lapDelta(state, line),
-      dropZone: isInDropZone(line, qualifying),
-      fastest: fastest === line.driverNumber,
-      penalty: penaltyOf(mark),
-      investigated: mark?.inquiry === 'investigating' || mark?.inquiry === 'investigatingLater',
-    };
+const OUT: readonly (Activity | null)[] = ['knockedOut', 'retired', 'stopped'];
+
+/** Gives each car's facts at a moment, by car number. Facts that have not changed keep their identity. */
+export type RowFactsReader = (state: SessionState) => ReadonlyMap<string, RowFacts>;
+
+/** `gapsFrom` is the car that gaps are counted from, in place of the leader. */
+export function rowFactsReader(racing: boolean, gapsFrom: string | null): RowFactsReader {
+  const marksOf = lastAnswerOf(stewardMarks);
+  let rows = new Map<string, RowFacts>();
+  return lastAnswerOf((state: SessionState) => {
+    const { lines, drivers, qualifying, phase } = state;
+    const marks = marksOf(state.messages, state.pitStops);
+    const reference = lines.find(({ driverNumber }) => driverNumber === gapsFrom);
+    const fastest = fastestLapHolder(lines);
+    const before = rows;
+    rows = new Map();
+    for (const line of lines) {
+      const car = line.driverNumber;
+      const [driver, mark, activity] = [drivers[car], marks[car], activityOf(line, racing, phase)];
+      if (!driver) continue;
+      const facts: RowFacts = {
+        line,
+        driver,
+        gap: reference ? gapFrom(lines, reference, line, racing) : line.gapToLeader,
+        activity,
+        out: OUT.includes(activity),
+        delta: racing ? null : lapDelta(state, line),
+        dropZone: isInDropZone(line, qualifying),
+        fastest: fastest === car,
+        penalty: penaltyOf(mark),
+        investigated: mark?.inquiry === 'investigating' || mark?.inquiry === 'investigatingLater',
+      };
+      rows.set(car, reused(before.get(car), facts));
+    }
+    return rows;
   });
 }
-
-export const isOut = ({ activity }: RowFacts): boolean =>
-  activity === 'knockedOut' || activity === 'retired' || activity === 'stopped';
 
 export const placesGained = ({ gridPosition, position }: TimingLine): number => (gridPosition ?? position) - position;
 

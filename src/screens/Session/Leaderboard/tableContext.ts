@@ -1,18 +1,16 @@
 import { createContext, use } from 'react';
-import type { SessionType } from '../../../../timing/model/calendar';
-import type { Wording } from '../../../i18n/wording';
 import type { TableStyles } from '../../../styles/leaderboard.styles';
+import type { RowFacts, RowFactsReader } from './rowFacts';
+import type { Speech } from './rowSentence';
 import type { TableLayout } from './tableLayout';
-import type { TFunction } from 'i18next';
 
 /** What every cell shares. It changes with the pane's size or the language, never with the timing. */
-export interface Table {
-  type: SessionType;
-  racing: boolean;
+export interface Table extends Speech {
   layout: TableLayout;
   styles: TableStyles;
-  t: TFunction<'leaderboard'>;
-  wording: Wording;
+  factsAt: RowFactsReader;
+  sentenceOf: (facts: RowFacts) => string;
+  onPressRow: (car: string) => void;
 }
 
 export const TableContext = createContext<Table | null>(null);

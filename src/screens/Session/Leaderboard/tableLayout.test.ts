@@ -6,14 +6,17 @@ const SPEC_FIELDS = ['gap', 'interval', 'lastLap', 'sector1', 'sector2', 'sector
 
 describe.each(['race', 'practice', 'qualifying'] as const)('the %s table', (kind) => {
   it.each([1, 1.3, 2])('has every field inside 360 points at text size %s', (fontScale) => {
-    const { bands } = tableLayout({ ...phone, kind, fontScale });
-    expect(bands.flat().map(({ column }) => column)).toEqual(expect.arrayContaining(SPEC_FIELDS));
-    for (const band of bands) expect(band.reduce((sum, { width }) => sum + width, 0)).toBeLessThan(330);
+    const { cells } = tableLayout({ ...phone, kind, fontScale });
+    expect(cells.map(({ column }) => column)).toEqual(expect.arrayContaining(SPEC_FIELDS));
+    cells.forEach(({ band, left, width }, index) => {
+      const next = cells[index + 1];
+      expect(left + width).toBeLessThan(next?.band === band ? next.left + 1 : 360);
+    });
   });
 
   it('takes a third band rather than ignore a large text size', () => {
-    const { bands, scale } = tableLayout({ ...phone, kind, fontScale: 1.3 });
-    expect([bands.length, scale > 1.2]).toEqual([3, true]);
+    const { bandCount, scale } = tableLayout({ ...phone, kind, fontScale: 1.3 });
+    expect([bandCount, scale > 1.2]).toEqual([3, true]);
   });
 
   it('shows every car on a desktop, in figures that grow with the screen', () => {

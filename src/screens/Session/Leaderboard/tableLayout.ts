@@ -1,121 +1,33 @@
-export type Column =
-  | 'driver'
-  | 'activity'
-  | 'gap'
-  | 'interval'
-  | 'lastLap'
-  | 'bestLap'
-  | 'bestLapNumber'
-  | 'sector1'
-  | 'sector2'
-  | 'sector3'
-  | 'part1'
-  | 'part2'
-  | 'part3'
-  | 'tyre'
-  | 'stops'
-  | 'laps';
+import { TOUCH_TARGET } from '../../../styles/tokens';
+import { ARRANGEMENTS, type Bands, type Column, type Slot, type TableKind } from './arrangements';
 
-export type TableKind = 'race' | 'practice' | 'qualifying';
-
-/** A row is one or more bands of columns, one above the other. */
-type Bands = readonly (readonly Column[])[];
-
-/** At scale 1, each wide enough for its longest text in any language, so that no column ever shifts. */
-const WIDTHS: Record<Column, number> = {
-  driver: 92,
-  activity: 76,
-  gap: 76,
-  interval: 76,
-  lastLap: 72,
-  bestLap: 72,
-  bestLapNumber: 30,
-  sector1: 54,
-  sector2: 54,
-  sector3: 54,
-  part1: 72,
-  part2: 72,
-  part3: 72,
-  tyre: 42,
-  stops: 30,
-  laps: 30,
-};
-/** Outside races there are no lapped cars, places gained or penalties to make room for. */
-const TIMED_WIDTHS: Record<Column, number> = { ...WIDTHS, driver: 44, activity: 66, gap: 58, interval: 58 };
-
-const SECTORS = ['sector1', 'sector2', 'sector3'] as const;
-const PARTS = ['part1', 'part2', 'part3'] as const;
-
-/** `wide` is tried first; then `stacked`, or `brief` where the viewer prefers one line; `tall` is for large text. */
-const ARRANGEMENTS: Record<TableKind, Record<'wide' | 'stacked' | 'tall' | 'brief', Bands>> = {
-  race: {
-    wide: [['driver', 'gap', 'interval', 'lastLap', ...SECTORS, 'tyre', 'stops', 'activity']],
-    stacked: [
-      ['driver', 'gap', 'interval', 'tyre', 'stops'],
-      ['activity', 'lastLap', ...SECTORS],
-    ],
-    tall: [
-      ['driver', 'activity', 'tyre'],
-      ['gap', 'interval', 'lastLap'],
-      [...SECTORS, 'stops'],
-    ],
-    brief: [['driver', 'gap', 'interval', 'tyre', 'activity']],
-  },
-  practice: {
-    wide: [
-      [
-        'driver',
-        'bestLap',
-        'bestLapNumber',
-        'gap',
-        'interval',
-        'lastLap',
-        ...SECTORS,
-        'tyre',
-        'laps',
-        'stops',
-        'activity',
-      ],
-    ],
-    stacked: [
-      ['driver', 'bestLap', 'bestLapNumber', 'gap', 'interval', 'tyre', 'laps'],
-      ['activity', 'lastLap', ...SECTORS, 'stops'],
-    ],
-    tall: [
-      ['driver', 'bestLap', 'bestLapNumber', 'activity', 'laps'],
-      ['gap', 'interval', 'lastLap', 'tyre'],
-      [...SECTORS, 'stops'],
-    ],
-    brief: [['driver', 'bestLap', 'bestLapNumber', 'gap', 'tyre', 'activity']],
-  },
-  qualifying: {
-    wide: [['driver', ...PARTS, 'gap', 'interval', 'lastLap', ...SECTORS, 'tyre', 'stops', 'activity']],
-    stacked: [
-      ['driver', 'bestLap', 'gap', 'interval', 'tyre', 'stops'],
-      ['activity', 'lastLap', ...SECTORS],
-    ],
-    tall: [
-      ['driver', 'bestLap', 'activity', 'tyre'],
-      ['gap', 'interval', 'lastLap'],
-      [...SECTORS, 'stops'],
-    ],
-    brief: [['driver', ...PARTS, 'activity']],
-  },
-};
-
-/** The stripe, the rank plate and the row's margins. */
-export const LEAD_WIDTH = 34;
-const END_MARGIN = 6;
+/** The stripe, the rank plate and the space after it. */
+export const LEAD_WIDTH = 32;
+export const ROW_MARGIN = 2;
+/** Kept free on either side of a rule. */
+const RULE_CLEARANCE = 1.5;
 const BAND_HEIGHT = 22;
-const CAPTION_HEIGHT = 15;
+export const CAPTION_HEIGHT = 15;
 /** Text shrinks this far before the row takes another band. */
 const LEAST_SCALE = 0.86;
 const MOST_SCALE = 2.2;
 const ROWS_ON_A_PHONE = 10;
-const TOUCH_ROW = 44;
+
+export const isWords = (column: Column): boolean => column === 'driver' || column === 'activity';
+
+/** Where a column lies in every row. */
+export interface CellPlace {
+  column: Column;
+  band: number;
+  left: number;
+  width: number;
+}
 
 export interface TableLayout {
-  bands: readonly (readonly { column: Column; width: number }[])[];
+  cells: readonly CellPlace[];
+  /** How far along the row each upright rule is. */
+  rules: readonly number[];
+  bandCount: number;
   /** Multiplies every size in the table. */
   scale: number;
   rowHeight: number;
@@ -134,12 +46,40 @@ interface Room {
   fontScale: number;
 }
 
+type Widths = Record<Column, number>;
+
+const total = (values: readonly number[]): number => values.reduce((sum, value) => sum + value, 0);
+const slotWidth = (slot: Slot, widths: Widths): number => total([slot].flat().map((column) => widths[column]));
+
+/** A stack is the slots that lie one above the other. */
+const stackWidths = (bands: Bands, widths: Widths): number[] =>
+  bands[0]!.map((_, stack) => Math.max(...bands.map((band) => slotWidth(band[stack]!, widths))));
+
+/** Spare room is shared between the stacks. In a stack, words start together and figures end together. */
+function spread(bands: Bands, widths: Widths, scale: number, width: number): Pick<TableLayout, 'cells' | 'rules'> {
+  const stacks = stackWidths(bands, widths);
+  const padding = (width / scale - 2 * ROW_MARGIN - LEAD_WIDTH - total(stacks)) / stacks.length / 2;
+  const edges = stacks.map((_, stack) => LEAD_WIDTH + total(stacks.slice(0, stack)) + 2 * padding * stack);
+  const cells = bands.flatMap((slots, band) =>
+    slots.flatMap((slot, stack) => {
+      const columns = [slot].flat();
+      const indent = columns.some(isWords) ? 0 : stacks[stack]! - slotWidth(slot, widths);
+      return columns.map((column, index) => ({
+        column,
+        band,
+        left: Math.round(scale * (edges[stack]! + padding + indent + slotWidth(columns.slice(0, index), widths))),
+        width: scale * widths[column],
+      }));
+    }),
+  );
+  return { cells, rules: edges.slice(1).map((edge) => Math.round(scale * edge)) };
+}
+
 export function tableLayout({ kind, width, height, rows, compact, fontScale }: Room): TableLayout {
-  const widths = kind === 'race' ? WIDTHS : TIMED_WIDTHS;
-  const bandWidth = (band: readonly Column[]): number => band.reduce((sum, column) => sum + widths[column], 0);
-  const fit = (bands: Bands): number => width / (LEAD_WIDTH + END_MARGIN + Math.max(...bands.map(bandWidth)));
+  const { widths, wide, stacked, tall, brief } = ARRANGEMENTS[kind];
+  const fit = (bands: Bands): number =>
+    width / (LEAD_WIDTH + 2 * ROW_MARGIN + total(stackWidths(bands, widths).map((one) => one + 2 * RULE_CLEARANCE)));
   const fits = (bands: Bands): boolean => fit(bands) >= LEAST_SCALE * fontScale;
-  const { wide, stacked, tall, brief } = ARRANGEMENTS[kind];
   const bands = fits(wide) ? wide : compact ? brief : fits(stacked) ? stacked : tall;
 
   // Figures grow with the pane for as long as the rows that should show still do.
@@ -147,13 +87,13 @@ export function tableLayout({ kind, width, height, rows, compact, fontScale }: R
   const heightScale = height / (bands.length * (rowsInView * BAND_HEIGHT + CAPTION_HEIGHT) + 8);
   const scale = Math.min(fit(bands), Math.max(fontScale * 0.95, heightScale), MOST_SCALE);
   const captionHeight = Math.ceil(bands.length * CAPTION_HEIGHT * scale) + 4;
-  const leastHeight = Math.max(Math.floor(bands.length * BAND_HEIGHT * scale), bands.length > 1 ? TOUCH_ROW : 24);
-  const mostHeight = bands === wide ? Math.max(TOUCH_ROW, leastHeight * 1.5) : leastHeight + 4;
+  const leastHeight = Math.max(Math.floor(bands.length * BAND_HEIGHT * scale), bands.length > 1 ? TOUCH_TARGET : 24);
+  const mostHeight = bands === wide ? Math.max(TOUCH_TARGET, leastHeight * 1.5) : leastHeight + 4;
   const share = Math.floor((height - captionHeight) / Math.max(1, rowsInView));
 
-  const room = width - (LEAD_WIDTH + END_MARGIN) * scale;
   return {
-    bands: bands.map((band) => band.map((column) => ({ column, width: (room * widths[column]) / bandWidth(band) }))),
+    ...spread(bands, widths, scale, width),
+    bandCount: bands.length,
     scale,
     rowHeight: Math.round(Math.max(leastHeight, Math.min(share, mostHeight))),
     captionHeight,

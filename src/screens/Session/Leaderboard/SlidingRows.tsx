@@ -1,0 +1,50 @@
+import { memo, useEffect, useLayoutEffect, useRef, useState, type ReactElement, type RefObject } from 'react';
+import { Animated, Easing, Platform } from 'react-native';
+import { useShallow } from 'zustand/react/shallow';
+import { useReducedMotion } from '../../../hooks/useReducedMotion';
+import { useSessionFrame } from '../../../hooks/useSessionFrame';
+import { useReplayStore } from '../../../store/useReplayStore';
+import { useTable } from './tableContext';
+import { TimingRow } from './TimingRow';
+
+const SLIDE = { toValue: 0, duration: 320, easing: Easing.out(Easing.cubic), useNativeDriver: Platform.OS !== 'web' };
+
+interface Props {
+  car: string;
+  place: number;
+  maySlide: RefObject<boolean>;
+}
+
+/** The row is laid out in its new place at once; an offset carries it there from the old one. */
+const SlidingRow = memo(function SlidingRow({ car, place, maySlide }: Props): ReactElement {
+  const { rowHeight } = useTable().layout;
+  const [offset] = useState(() => new Animated.Value(0));
+  const placed = useRef(place);
+  useLayoutEffect(() => {
+    const places = placed.current - place;
+    placed.current = place;
+    if (places === 0) return;
+    offset.setValue(maySlide.current ? places * rowHeight : 0);
+    if (maySlide.current) Animated.timing(offset, SLIDE).start();
+  }, [place, rowHeight, maySlide, offset]);
+  return (
+    <Animated.View style={{ transform: [{ translateY: offset }] }}>
+      <TimingRow car={car} />
+    </Animated.View>
+  );
+});
+
+/** The rows in running order. They slide on an overtake, but not after a seek, nor under reduced motion. */
+export const SlidingRows = memo(function SlidingRows(): ReactElement[] {
+  const order = useSessionFrame(useShallow(({ lines }) => lines.map(({ driverNumber }) => driverNumber)));
+  const reducedMotion = useReducedMotion();
+  const maySlide = useRef(false);
+  useEffect(
+    () =>
+      useReplayStore.subscribe((now, before) => {
+        if (now.state !== before.state) maySlide.current = now.seeks === before.seeks && !reducedMotion;
+      }),
+    [reducedMotion],
+  );
+  return order.map((car, place) => <SlidingRow key={car} car={car} place={place} maySlide={maySlide} />);
+});
