@@ -30,6 +30,9 @@
       * {
         scrollbar-width: thin;
       }
+      #swipe-through {
+        touch-action: pan-x !important;
+      }
       :focus-visible {
         outline: 2px solid #f9fafb;
         outline-offset: -2px;

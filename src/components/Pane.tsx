@@ -1,7 +1,7 @@
 import type { ReactElement } from 'react';
 import { ErrorBoundary, type FallbackProps } from 'react-error-boundary';
 import { useTranslation } from 'react-i18next';
-import { StyleSheet, View, type ViewProps } from 'react-native';
+import { Platform, StyleSheet, View, type ViewProps } from 'react-native';
 import { PaneVisibility, usePaneVisible } from '../hooks/usePaneVisible';
 import { useReplayStore } from '../store/useReplayStore';
 import { ActionButton } from './ActionButton';
@@ -31,4 +31,7 @@ export function Pane({ visible = true, style, children, ...rest }: ViewProps & {
   );
 }
 
-const styles = StyleSheet.create({ pane: { overflow: 'hidden' } });
+const styles = StyleSheet.create({
+  // As a layer of its own, a pane that stands still costs the browser little while cars move in another.
+  pane: { overflow: 'hidden', ...Platform.select({ web: { willChange: 'transform' } }) },
+});

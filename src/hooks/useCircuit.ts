@@ -13,15 +13,20 @@ const RETRY_MS = 5000;
 /** Once there is a line, it is drawn again now and then until it has a pit lane. */
 const REFINE_MS = 120_000;
 
+/** The relay's layout of a session's circuit. With no session, it asks for nothing. */
+export function useRelayedCircuit(source: SessionSource | null): RelayQuery<CircuitLayout> {
+  const session = source?.live === false ? `&session=${source.header.key}` : '';
+  const path = source && `/api/circuits/${source.header.circuitKey}?year=${source.season}${session}`;
+  return useRelayQuery(path, circuitLayoutSchema);
+}
+
 /** The open session's circuit. */
 export function useCircuit(): Omit<RelayQuery<unknown>, 'data'> & { circuit: Circuit | null } {
   const source = useSessionSource();
-  const { season, header, live } = source;
-  const path = `/api/circuits/${header.circuitKey}?year=${season}${live ? '' : `&session=${header.key}`}`;
-  const { data: relayed, ...query } = useRelayQuery(path, circuitLayoutSchema);
+  const { data: relayed, ...query } = useRelayedCircuit(source);
   const surveyed = useOwnSurvey(
     source,
-    live && source.topics.includes('positions') && !query.fetching && (relayed?.borrowed ?? true),
+    source.live && source.topics.includes('positions') && !query.fetching && (relayed?.borrowed ?? true),
   );
   const layout = surveyed ?? relayed;
   const circuit = useMemo(() => {

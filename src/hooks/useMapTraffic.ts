@@ -1,36 +1,30 @@
 import { useMemo, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { CarFinder } from '../../timing/circuit/CarFinder';
-import type { SessionType } from '../../timing/model/calendar';
-import type { SessionState } from '../../timing/model/session';
 import type { Timeline } from '../../timing/replay/Timeline';
 import { setPreferences, usePreferencesStore } from '../store/usePreferencesStore';
 import { palette } from '../styles/tokens';
 import type { Circuit, MapCar, MapTraffic } from '../types/map';
 import { mapCarsOf, SAFETY_CAR } from '../utils/map/mapCars';
+import { lastAnswerOf, reused } from '../utils/remembered';
 import { useSessionFrame, useSessionSource } from './useSessionFrame';
 
-const looksTheSame = (a: MapCar, b: MapCar | undefined) =>
-  (Object.keys(a) as (keyof MapCar)[]).every((field) => a[field] === b?.[field]);
-
 /** A selector that gives the same list until a car looks different. */
-function carsSelector(): (state: SessionState, type: SessionType) => readonly MapCar[] {
+function carsSelector(): typeof mapCarsOf {
   let cars: readonly MapCar[] = [];
-  let read: Pick<SessionState, 'lines' | 'drivers'> | undefined;
-  return (state, type) => {
-    if (state.lines === read?.lines && state.drivers === read.drivers) return cars;
-    read = state;
-    const next = mapCarsOf(state, type).map((car, index) => (looksTheSame(car, cars[index]) ? cars[index]! : car));
+  return lastAnswerOf((lines, drivers, type) => {
+    const next = mapCarsOf(lines, drivers, type).map((car, index) => reused(cars[index], car));
     if (next.length !== cars.length || next.some((car, index) => car !== cars[index])) cars = next;
     return cars;
-  };
+  });
 }
 
 function fixFinder(circuit: Circuit, timeline: Timeline): MapTraffic['fixOf'] {
   const finder = new CarFinder(circuit, timeline);
   return (car, offsetMs) => {
     const fix = finder.find(car, offsetMs);
-    return fix && { ...fix, point: circuit.pits.spread(fix.point, fix) };
+    if (fix) fix.point = circuit.pits.spread(fix.point, fix);
+    return fix;
   };
 }
 
@@ -43,7 +37,7 @@ export function useMapTraffic(circuit: Circuit, safetyCarOut: boolean): MapTraff
   const { t } = useTranslation('track');
   const { timeline, header, topics } = useSessionSource();
   const [selectCars] = useState(carsSelector);
-  const drivers = useSessionFrame((state) => selectCars(state, header.type));
+  const drivers = useSessionFrame((state) => selectCars(state.lines, state.drivers, header.type));
   const selected = usePreferencesStore((preferences) => preferences.selectedDriver);
   const fixOf = useMemo(() => fixFinder(circuit, timeline), [circuit, timeline]);
   const published = topics.includes('positions');

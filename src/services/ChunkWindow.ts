@@ -5,6 +5,8 @@ import type { SessionSource } from '../types/player';
 const BEHIND_MS = 120_000;
 const AHEAD_MS = 60_000;
 const RETRY_MS = 2_000;
+/** Lets a new moment be drawn first, and a drag of the scrubber pass by without fetching around every point. */
+const SETTLE_MS = 400;
 
 interface Events {
   onLoad(): void;
@@ -15,7 +17,9 @@ interface Events {
 export class ChunkWindow {
   private readonly loading = new Set<number>();
   private readonly abort = new AbortController();
+  private wantedMs = 0;
   private sweptAt = -1;
+  private settling: ReturnType<typeof setTimeout> | undefined;
 
   constructor(
     private readonly source: () => SessionSource,
@@ -24,11 +28,21 @@ export class ChunkWindow {
 
   /** Whether that moment can be shown. If not, what it lacks is fetched, ahead of everything else. */
   reach(offsetMs: number): boolean {
+    this.wantedMs = offsetMs;
     return this.load(offsetMs, offsetMs);
   }
 
-  /** Fetches what will be needed around a moment that is on screen, and lets go of the rest. */
-  surround(offsetMs: number): void {
+  /** Fetches what will be needed around the moment last reached for, and lets go of the rest. */
+  surround(jumped: boolean): void {
+    if (jumped) {
+      clearTimeout(this.settling);
+      this.settling = setTimeout(() => {
+        this.settling = undefined;
+        this.surround(false);
+      }, SETTLE_MS);
+    }
+    if (this.settling) return;
+    const offsetMs = this.wantedMs;
     this.load(offsetMs - BEHIND_MS, offsetMs + AHEAD_MS);
     if (this.sweptAt === chunkIndexAt(offsetMs)) return;
     this.sweptAt = chunkIndexAt(offsetMs);
@@ -44,6 +58,7 @@ export class ChunkWindow {
   }
 
   close(): void {
+    clearTimeout(this.settling);
     this.abort.abort();
   }
 

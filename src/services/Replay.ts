@@ -5,7 +5,7 @@ import { Timeline } from '../../timing/replay/Timeline';
 import { useConnectionStore } from '../store/useConnectionStore';
 import { useReplayStore } from '../store/useReplayStore';
 import type { SessionSource } from '../types/player';
-import { openingMs } from '../utils/jumps';
+import { closingMs, openingMs } from '../utils/jumps';
 import { ArchivedSession } from './archiveService';
 import { bookmarkedMs, saveBookmark } from './bookmarks';
 import { player } from './player';
@@ -13,8 +13,6 @@ import { playhead } from './playhead';
 import { failureCodeOf } from './relayHttp';
 
 const BOOKMARK_EVERY_MS = 2_000;
-/** Cars go on finishing their laps for this long after the chequered flag. */
-const LAST_LAPS_MS = 120_000;
 /** Leaves the network and the processor to the first seconds of playback. */
 const DOWNLOAD_AFTER_MS = 1_500;
 
@@ -86,7 +84,7 @@ export class Replay {
     const landmarks = findLandmarks(manifest.journal);
     const reopening = this.manifest !== null;
     this.manifest = manifest;
-    this.finishMs = landmarks.finishMs ?? manifest.durationMs;
+    this.finishMs = Math.min(closingMs(landmarks), manifest.durationMs);
     void this.archive.markOpened();
     if (reopening) return player.updateSource(source);
 
@@ -120,7 +118,7 @@ export class Replay {
     const { meetingName, name: sessionName } = this.manifest.session;
     saveBookmark(
       { year: this.season, sessionKey: this.sessionKey, meetingName, sessionName, offsetMs },
-      offsetMs >= Math.min(this.finishMs + LAST_LAPS_MS, this.manifest.durationMs),
+      offsetMs >= this.finishMs,
     );
   }
 }

@@ -4,6 +4,7 @@ import { ChunkWindow } from './ChunkWindow';
 import { movePlayhead, playhead } from './playhead';
 import { failureCodeOf } from './relayHttp';
 
+/** Of session time, so that an update brings as few changes at 4x as at 1x, and no frame has a backlog to draw. */
 const PUBLISH_EVERY_MS = 100;
 /** A longer wait between frames means that the app was in the background, where a replay stands still. */
 const LONGEST_FRAME_MS = 2_000;
@@ -42,7 +43,7 @@ function goTo(wantedMs: number, { jump = false, publish = true } = {}): void {
     failure: null,
     seeks: jumped ? seeks + 1 : seeks,
   });
-  chunks.surround(toMs);
+  chunks.surround(jumped);
 }
 
 function onAnimationFrame(): void {
@@ -60,7 +61,7 @@ function onAnimationFrame(): void {
   const toMs = targetMs() + elapsedMs * speed;
   const atCeiling = toMs >= source.ceilingMs();
   const ended = atCeiling && !source.live;
-  const publish = ended || now - publishedAt >= PUBLISH_EVERY_MS;
+  const publish = ended || (now - publishedAt) * speed >= PUBLISH_EVERY_MS;
   if (publish) publishedAt = now;
   goTo(toMs, { publish, jump: elapsedMs > LONGEST_FRAME_MS });
   if (ended) setState({ playing: false });

@@ -3,6 +3,8 @@ import type { Landmarks } from '../../timing/replay/landmarks';
 
 const BEFORE_START_MS = 10_000;
 const BEFORE_STOP_MS = 5_000;
+/** Cars go on finishing their laps for this long after the chequered flag. */
+const LAST_LAPS_MS = 120_000;
 
 export type Jump = { toMs: number } & (
   | { kind: 'start' | 'lights-out' | 'green-light' | 'final-lap' }
@@ -12,6 +14,10 @@ export type Jump = { toMs: number } & (
 
 /** Offset 0 can be an hour before anything happens, so a replay opens just before the start. */
 export const openingMs = ({ startMs }: Landmarks): number => Math.max(0, (startMs ?? 0) - BEFORE_START_MS);
+
+/** When there is nothing more to see; never, for a session with no chequered flag. */
+export const closingMs = ({ finishMs, parts }: Landmarks): number =>
+  finishMs === null || parts.some(({ offsetMs }) => offsetMs > finishMs) ? Infinity : finishMs + LAST_LAPS_MS;
 
 interface Viewer {
   type: SessionType;

@@ -72,10 +72,16 @@ export class Loop {
   locate(target: FlatPoint, near = 0, reach = this.length / 2): Place {
     let nearest = 0;
     let least = Infinity;
-    const last = Math.ceil((near + reach) / this.spacing);
-    for (let index = Math.floor((near - reach) / this.spacing); index <= last; index++) {
-      const gap = gapBetween(this.point(index), target);
-      if (gap < least) [nearest, least] = [index, gap];
+    const { points } = this;
+    const first = wrap(Math.floor((near - reach) / this.spacing), points.length);
+    const last = first + Math.ceil((2 * reach) / this.spacing) + 1;
+    // A seek searches the whole lap for every car, so this loop makes no calls.
+    for (let index = first; index <= last; index++) {
+      const { x, y } = points[index % points.length]!;
+      const squared = (x - target.x) * (x - target.x) + (y - target.y) * (y - target.y);
+      if (squared >= least) continue;
+      nearest = index;
+      least = squared;
     }
     const [before, here, after] = [this.point(nearest - 1), this.point(nearest), this.point(nearest + 1)];
     const ahead = (target.x - here.x) * (after.x - before.x) + (target.y - here.y) * (after.y - before.y);

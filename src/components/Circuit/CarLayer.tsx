@@ -20,9 +20,11 @@ interface Props {
 export function CarLayer({ painter, traffic: { cars, selected, select }, size }: Props): ReactElement | null {
   const { t } = useTranslation('track');
   if (cars.length === 0) return null;
+  // The last cars get the furthest codes, whose lines should pass under the nearer ones.
+  const backToFront = [...cars].reverse();
   return (
     <View role={'listbox' as 'list'} aria-label={t('cars')} style={StyleSheet.absoluteFill}>
-      {cars.map((car) => (
+      {backToFront.map((car) => (
         <CarDot
           key={car.id}
           car={car}

@@ -14,10 +14,10 @@ const GLIDE_MS = 70;
 export const dotSize = ({ width, height }: Size, selected: boolean): number =>
   (Math.min(width, height) < 420 ? 12 : 15) + (selected ? 7 : 0);
 
-type Shown = TagAnchor & { presence: number };
-
 /** Moves the cars' dots and codes over either view, outside React. */
 export class CarPainter {
+  readonly cars = new SpriteSet();
+  /** These four are posed from their car's centre. */
   readonly dots = new SpriteSet();
   readonly greys = new SpriteSet();
   readonly tags = new SpriteSet();
@@ -25,7 +25,7 @@ export class CarPainter {
   private readonly placer = new TagPlacer();
   private slots: ReadonlyMap<string, FlatPoint> = new Map();
   private readonly offsets = new Map<string, FlatPoint>();
-  private shown: Shown[] = [];
+  private shown: TagAnchor[] = [];
   private lens: Lens | null = null;
   private seeks = -1;
   private placedAt = 0;
@@ -40,15 +40,17 @@ export class CarPainter {
       const fix = fixOf(car, offsetMs);
       const at = fix && lens.project(fix.point);
       if (!fix || !at || !isWithin(lens.size, at, -TAG.height)) {
-        for (const sprites of [this.dots, this.tags, this.tethers]) sprites.pose(id, null);
+        this.cars.pose(id, null);
         this.offsets.delete(id);
         continue;
       }
       const { x, y, scale } = at;
-      this.dots.pose(id, { x, y, opacity: fix.presence, scaleX: scale, scaleY: scale });
-      this.greys.pose(id, fix.offTrack || car.out ? { x: 0, y: 0, opacity: 1 } : null);
+      const dot = { x: 0, y: 0, opacity: 1, scaleX: scale, scaleY: scale };
+      this.cars.pose(id, { x, y, opacity: fix.presence });
+      this.dots.pose(id, dot);
+      this.greys.pose(id, fix.offTrack || car.out ? dot : null);
       const radius = (dotSize(lens.size, id === selected) / 2) * scale;
-      this.shown.push({ id, x, y, radius, presence: fix.presence, tagged: car.tagged || id === selected });
+      this.shown.push({ id, x, y, radius, tagged: car.tagged || id === selected });
     }
     this.drawTags(circuit, lens);
   }
@@ -78,10 +80,10 @@ export class CarPainter {
     }
     const glide = playing && !jumped && !this.reducedMotion ? 1 - Math.exp((this.drawnAt - now) / GLIDE_MS) : 1;
     this.drawnAt = now;
-    for (const car of this.shown) this.drawTag(car, glide);
+    for (const car of this.shown) this.drawTag(car.id, glide);
   }
 
-  private drawTag({ id, x, y, presence }: Shown, glide: number): void {
+  private drawTag(id: string, glide: number): void {
     const slot = this.slots.get(id);
     if (!slot) {
       this.tags.pose(id, null);
@@ -90,13 +92,14 @@ export class CarPainter {
       return;
     }
     const from = this.offsets.get(id) ?? slot;
-    const offset = { x: from.x + (slot.x - from.x) * glide, y: from.y + (slot.y - from.y) * glide };
+    const share = gapBetween(from, slot) < 1 ? 1 : glide;
+    const offset = { x: from.x + (slot.x - from.x) * share, y: from.y + (slot.y - from.y) * share, opacity: 1 };
     this.offsets.set(id, offset);
-    this.tags.pose(id, { x: x + offset.x, y: y + offset.y, opacity: presence });
+    this.tags.pose(id, offset);
 
     // To the nearest point of the tag.
     const dx = offset.x - clamp(offset.x, 2 - TAG.width / 2, TAG.width / 2 - 2);
     const dy = offset.y - clamp(offset.y, 2 - TAG.height / 2, TAG.height / 2 - 2);
-    this.tethers.pose(id, tetherPose({ x, y }, dx, dy, presence));
+    this.tethers.pose(id, tetherPose({ x: 0, y: 0 }, dx, dy, 1));
   }
 }

@@ -2,8 +2,10 @@ import { Suspense, useMemo, useState, type ReactElement } from 'react';
 import { ErrorBoundary } from 'react-error-boundary';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
+import { useAfterPaint } from '../../hooks/useAfterPaint';
 import { useMapTraffic } from '../../hooks/useMapTraffic';
 import { useRoadFlags } from '../../hooks/useRoadFlags';
+import { useSize } from '../../hooks/useSize';
 import { setPreferences, usePreferencesStore } from '../../store/usePreferencesStore';
 import { frame } from '../../styles/frame.styles';
 import { controlBoxes, heightsStripHeight, track } from '../../styles/track.styles';
@@ -27,7 +29,8 @@ export function CircuitPane({ circuit }: { circuit: Circuit }): ReactElement {
   const wantsHeights = usePreferencesStore((preferences) => preferences.lapHeights);
   const flags = useRoadFlags(circuit);
   const traffic = useMapTraffic(circuit, flags.neutralised === 'safetyCar');
-  const [{ width, height }, setSize] = useState({ width: 0, height: 0 });
+  const [{ width, height }, measuring] = useSize();
+  const painted = useAfterPaint();
   const [relief, setRelief] = useState({ View: loadedRelief, failed: false });
 
   const stripRoom = heightsStripHeight(height);
@@ -49,13 +52,10 @@ export function CircuitPane({ circuit }: { circuit: Circuit }): ReactElement {
   };
 
   return (
-    <View
-      style={frame.fill}
-      onLayout={({ nativeEvent: { layout } }) => layout.width * layout.height > 0 && setSize(layout)}
-    >
+    <View style={frame.fill} {...measuring}>
       <View style={track.map}>
-        {width > 0 && shown === '2D' && <CircuitFlat {...scene} stage={stage} />}
-        {width > 0 && shown === '3D' && (
+        {height > 0 && shown === '2D' && <CircuitFlat {...scene} stage={stage} />}
+        {height > 0 && shown === '3D' && (
           <ErrorBoundary fallback={null} onError={onReliefFailure}>
             <Suspense fallback={<NoticePanel busy title={t('loading3D')} />}>
               <relief.View
@@ -92,7 +92,9 @@ export function CircuitPane({ circuit }: { circuit: Circuit }): ReactElement {
           </View>
         )}
       </View>
-      {stripHeight > 0 && <LapHeights {...scene} size={{ width, height: stripHeight }} />}
+      <View style={{ height: stripHeight }}>
+        {stripHeight > 0 && painted && <LapHeights {...scene} size={{ width, height: stripHeight }} />}
+      </View>
     </View>
   );
 }

@@ -4,7 +4,7 @@ import { METRE, type FlatPoint } from '../../../timing/circuit/layout';
 import { mono, palette } from '../../styles/tokens';
 import { neutralisedTone } from '../../styles/track.styles';
 import type { Circuit, RoadFlags } from '../../types/map';
-import { svgPath } from '../../utils/map/boxes';
+import { svgPath, thinned } from '../../utils/map/boxes';
 import { BADGE_RADIUS, type CornerBadge } from '../../utils/map/cornerBadges';
 import { toScreen, type MapFit } from '../../utils/map/fitCircuit';
 
@@ -19,6 +19,8 @@ interface Props {
 
 const STROKE = { fill: 'none', strokeLinejoin: 'round', strokeLinecap: 'round' } as const;
 const SHORTEST_STRAIGHT = 450 * METRE;
+/** On screen, points any closer than this make the line no smoother. */
+const SMOOTH_STEP = 2;
 const CHEQUERS = [0, 1, 2, 3, 4, 5];
 
 /** Everything on the flat map that does not move. */
@@ -30,7 +32,7 @@ export const FlatRoad = memo(function FlatRoad({ circuit, fit, width, badges, fl
     const { x, y } = toScreen(fit, loop.pointAt(distance));
     return `translate(${x} ${y}) rotate(${-loop.headingAt(distance, 15 * METRE) - fit.rotation})`;
   };
-  const lap = `${pathOf(circuit.points)}Z`;
+  const lap = `${pathOf(thinned(circuit.points, (circuit.length * fit.scale) / SMOOTH_STEP))}Z`;
   const { neutralised, yellows } = flags;
   const alert = neutralised && palette[neutralisedTone[neutralised]];
   const [line, square, arrow] = [width * 0.36, width * 0.3, width * 0.5];

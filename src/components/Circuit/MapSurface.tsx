@@ -26,6 +26,8 @@ interface Props {
 }
 
 const TAP_SLOP = 10;
+/** Styled in index.html, since the detector forgets its `touchAction` whenever a gesture's options change. */
+const SWIPE_THROUGH = 'swipe-through';
 
 /** The touch and mouse gestures that both views share. */
 export function MapSurface({ testID, draggable, children, ...on }: Props): ReactElement {
@@ -68,8 +70,8 @@ export function MapSurface({ testID, draggable, children, ...on }: Props): React
   );
   return (
     <View ref={surface} testID={testID} style={styles.surface}>
-      <GestureDetector gesture={gestures} touchAction={draggable ? 'none' : 'pan-x'}>
-        <View collapsable={false} style={styles.surface}>
+      <GestureDetector gesture={gestures}>
+        <View collapsable={false} id={draggable ? undefined : SWIPE_THROUGH} style={styles.surface}>
           {children}
         </View>
       </GestureDetector>

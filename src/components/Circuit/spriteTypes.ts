@@ -1,4 +1,3 @@
-import type { Ref } from 'react';
 import type { ViewProps } from 'react-native';
 
 export interface Pose {
@@ -17,7 +16,9 @@ export interface SpriteHandle {
 }
 
 export interface SpriteProps extends ViewProps {
-  ref: Ref<SpriteHandle>;
+  ref: (handle: SpriteHandle | null) => void;
   width: number;
   height: number;
+  /** It moves at every frame, so a browser should draw it once and then only shift it. */
+  restless?: boolean;
 }

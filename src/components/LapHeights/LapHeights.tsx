@@ -70,6 +70,7 @@ export function LapHeights({
             testID={`height-${id}`}
             width={selected ? 15 : 9}
             height={selected ? 15 : 9}
+            restless
             style={[styles.dot, selected && styles.selected, { backgroundColor: out ? palette.rule : colour }]}
           />
         );

@@ -1,5 +1,5 @@
 import Slider from '@react-native-community/slider';
-import { useRef, useState, type ReactElement } from 'react';
+import { useMemo, useRef, useState, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { Platform, View } from 'react-native';
 import type { Landmarks } from '../../../timing/replay/landmarks';
@@ -8,7 +8,9 @@ import { player } from '../../services/player';
 import { useReplayStore } from '../../store/useReplayStore';
 import { palette } from '../../styles/tokens';
 import { transport } from '../../styles/transport.styles';
+import { closingMs, openingMs } from '../../utils/jumps';
 import { formatDuration } from '../../utils/lapTime';
+import { scrubberScale } from '../../utils/scrubberScale';
 import { Figure } from '../Figure';
 import { Words } from '../Words';
 import { ScrubberMarks } from './ScrubberMarks';
@@ -41,31 +43,33 @@ function Times({ endMs }: { endMs: number | null }): ReactElement {
   );
 }
 
-/** With `landmarks` null, it tells nothing of how the session went: not even how long it ran. */
-export function Scrubber({ landmarks }: { landmarks: Landmarks | null }): ReactElement {
+/** While `covered`, it tells nothing of how the session went: not even how long it ran. */
+export function Scrubber({ landmarks, covered }: { landmarks: Landmarks; covered: boolean }): ReactElement {
   const { t } = useTranslation('session');
-  const { ceilingMs, header } = useSessionSource();
+  const { ceilingMs, header, live } = useSessionSource();
   const endMs = useReplayStore(() => Math.max(1000, Math.floor(ceilingMs() / 1000) * 1000));
-  const step = useReplayStore(({ positionMs }) => Math.min(STEPS, Math.round((STEPS * positionMs) / endMs)));
+  const [fromMs, toMs] = [openingMs(landmarks), covered || live ? Infinity : closingMs(landmarks)];
+  const scale = useMemo(() => scrubberScale(fromMs, toMs, endMs), [fromMs, toMs, endMs]);
+  const step = useReplayStore(({ positionMs }) => Math.round(STEPS * scale(positionMs)));
   /** The slider moves its own thumb during a drag, and would fight a value given to it. */
   const [grabbedAt, setGrabbedAt] = useState<number | null>(null);
   const wasPlaying = useRef(false);
-  const seekTo = (value: number) => player.seek(value >= STEPS ? Infinity : (value / STEPS) * endMs);
+  const seekTo = (value: number) => player.seek(value >= STEPS ? Infinity : scale.invert(value / STEPS));
 
   return (
     <View style={transport.scrubber}>
       <View style={transport.track}>
         <View style={[transport.played, { width: `${(100 * step) / STEPS}%` }]} />
       </View>
-      {landmarks && <ScrubberMarks landmarks={landmarks} endMs={endMs} sprint={header.type === 'sprint_qualifying'} />}
-      <Times endMs={landmarks && endMs} />
+      {!covered && <ScrubberMarks landmarks={landmarks} scale={scale} sprint={header.type === 'sprint_qualifying'} />}
+      <Times endMs={covered ? null : endMs} />
       <Slider
         testID="scrubber"
         aria-label={t('transport.position')}
         aria-valuemin={0}
         aria-valuemax={STEPS}
         aria-valuenow={step}
-        aria-valuetext={formatDuration((step / STEPS) * endMs)}
+        aria-valuetext={formatDuration(scale.invert(step / STEPS))}
         {...(Platform.OS === 'web' && { tabIndex: 0 })}
         maximumValue={STEPS}
         value={grabbedAt ?? step}

@@ -1,9 +1,11 @@
-import { memo, useState, type ReactElement } from 'react';
+import { memo, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
-import { View, type DimensionValue } from 'react-native';
+import { View } from 'react-native';
 import type { FlagPeriod, Landmarks } from '../../../timing/replay/landmarks';
+import { useSize } from '../../hooks/useSize';
 import { palette, type Tone } from '../../styles/tokens';
 import { transport } from '../../styles/transport.styles';
+import type { ScrubberScale } from '../../utils/scrubberScale';
 import { Figure } from '../Figure';
 
 const FLAG_TONES: Record<FlagPeriod['kind'], Tone> = {
@@ -16,23 +18,23 @@ const LETTER_WIDTH = 7.5;
 
 interface Props {
   landmarks: Landmarks;
-  endMs: number;
+  scale: ScrubberScale;
   sprint: boolean;
 }
 
 /** Flags, Safety Cars and qualifying parts, drawn above the scrubber's track. */
-export const ScrubberMarks = memo(function ScrubberMarks({ landmarks, endMs, sprint }: Props): ReactElement {
+export const ScrubberMarks = memo(function ScrubberMarks({ landmarks, scale, sprint }: Props): ReactElement {
   const { t } = useTranslation('session');
-  const [width, setWidth] = useState(0);
+  const [{ width }, measuring] = useSize();
   const { flags, parts, startMs, finishMs } = landmarks;
-  const along = (ms: number): DimensionValue => `${(100 * ms) / endMs}%`;
+  const along = (ms: number): number => width * scale(ms);
   const ticks = new Set([startMs, ...parts.map(({ offsetMs }) => offsetMs), finishMs].filter((ms) => ms !== null));
 
   // A label that would touch a more important one is left out; its bar stays.
   const labels: { text: string; tone: Tone; left: number; right: number }[] = [];
   const label = (text: string, tone: Tone, atMs: number) => {
     const size = text.length * LETTER_WIDTH;
-    const left = Math.min((width * atMs) / endMs, width - size);
+    const left = Math.min(along(atMs), width - size);
     const right = left + size + LETTER_WIDTH / 2;
     if (labels.every((other) => right <= other.left || left >= other.right)) labels.push({ text, tone, left, right });
   };
@@ -43,37 +45,29 @@ export const ScrubberMarks = memo(function ScrubberMarks({ landmarks, endMs, spr
   }
 
   return (
-    <View
-      aria-hidden
-      testID="scrubber-marks"
-      style={transport.marks}
-      onLayout={(event) => setWidth(event.nativeEvent.layout.width)}
-    >
+    <View aria-hidden testID="scrubber-marks" style={transport.marks} {...measuring}>
       {flags.map(({ kind, fromMs, toMs }) => (
         <View
           key={`${kind} ${fromMs}`}
           testID={`mark-${kind}`}
           style={[
             transport.period,
-            { left: along(fromMs), width: along((toMs ?? endMs) - fromMs), backgroundColor: palette[FLAG_TONES[kind]] },
+            {
+              left: along(fromMs),
+              width: along(toMs ?? Infinity) - along(fromMs),
+              backgroundColor: palette[FLAG_TONES[kind]],
+            },
           ]}
         />
       ))}
       {[...ticks].map((ms) => (
         <View key={ms} style={[transport.tick, { left: along(ms) }]} />
       ))}
-      {width > 0 &&
-        labels.map(({ text, tone, left }) => (
-          <Figure
-            key={left}
-            size="caption"
-            tone={tone}
-            allowFontScaling={false}
-            style={[transport.markLabel, { left }]}
-          >
-            {text}
-          </Figure>
-        ))}
+      {labels.map(({ text, tone, left }) => (
+        <Figure key={left} size="caption" tone={tone} allowFontScaling={false} style={[transport.markLabel, { left }]}>
+          {text}
+        </Figure>
+      ))}
     </View>
   );
 });

@@ -72,7 +72,7 @@ export function TransportBar({ flat }: { flat: boolean }): ReactElement {
         <SkipButton way="back" />
         <PlayButton />
         <SkipButton way="forward" />
-        <Scrubber landmarks={covered ? null : landmarks} />
+        <Scrubber landmarks={landmarks} covered={covered} />
       </View>
       <View style={[transport.options, flat && frame.fill]}>
         {live && <LiveControls />}

@@ -1,4 +1,5 @@
 import { useEffect, useRef } from 'react';
+import { useRelayedCircuit } from '../../hooks/useCircuit';
 import { usePaneVisible } from '../../hooks/usePaneVisible';
 import { player } from '../../services/player';
 import { Replay } from '../../services/Replay';
@@ -12,6 +13,8 @@ export function ReplayFeed({ target }: { target: ReplayTarget }): null {
   const held = useRef(false);
   const visible = usePaneVisible();
   const playing = useReplayStore((store) => store.playing);
+  // Asked for beside the first chunk, so that the map opens with the leaderboard.
+  useRelayedCircuit(useReplayStore((store) => store.source));
 
   useEffect(() => {
     const opened = (replay.current = new Replay(year, sessionKey));

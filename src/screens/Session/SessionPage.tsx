@@ -1,5 +1,6 @@
 import { memo, type ReactElement } from 'react';
 import { Pane } from '../../components/Pane';
+import { useAfterPaint } from '../../hooks/useAfterPaint';
 import { frame } from '../../styles/frame.styles';
 import { LeaderboardPage } from './LeaderboardPage';
 import { RaceControlPage } from './RaceControlPage';
@@ -21,9 +22,11 @@ export const SessionPage = memo(function SessionPage({
   testID = `page-${name}`,
 }: Props): ReactElement {
   const Page = PAGES[name];
+  const painted = useAfterPaint();
+  const comesFirst = visible && name !== 'race-control';
   return (
     <Pane testID={testID} visible={visible} style={frame.fill}>
-      <Page />
+      {(comesFirst || painted) && <Page />}
     </Pane>
   );
 });

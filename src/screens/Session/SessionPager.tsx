@@ -3,6 +3,7 @@ import { useTranslation } from 'react-i18next';
 import { ScrollView, View, type NativeScrollEvent, type NativeSyntheticEvent } from 'react-native';
 import { UnderlineTabs } from '../../components/common/UnderlineTabs';
 import { PagerLock } from '../../hooks/usePagerLock';
+import { useSize } from '../../hooks/useSize';
 import { frame } from '../../styles/frame.styles';
 import { SessionPage, type PageName } from './SessionPage';
 
@@ -10,7 +11,7 @@ import { SessionPage, type PageName } from './SessionPage';
 export function SessionPager({ pages }: { pages: readonly PageName[] }): ReactElement {
   const { t } = useTranslation('session');
   const scroller = useRef<ComponentRef<typeof ScrollView>>(null);
-  const [{ width, height }, setSize] = useState({ width: 0, height: 0 });
+  const [{ width, height }, measuring] = useSize();
   /** In pages; a fraction during a swipe, when two can be seen. */
   const [position, setPosition] = useState(0);
   const [locked, setLocked] = useState(false);
@@ -36,26 +37,27 @@ export function SessionPager({ pages }: { pages: readonly PageName[] }): ReactEl
         value={current}
         onChange={show}
       />
-      <ScrollView
-        ref={scroller}
-        testID="session-pager"
-        horizontal
-        pagingEnabled
-        scrollEnabled={!locked}
-        showsHorizontalScrollIndicator={false}
-        scrollEventThrottle={32}
-        onScroll={follow}
-        onLayout={({ nativeEvent: { layout } }) => layout.width > 0 && setSize(layout)}
-        style={frame.fill}
-      >
-        {pages.map((name, index) => (
-          <View key={name} style={{ width, height }}>
-            <PagerLock value={setLocked}>
-              <SessionPage name={name} testID={`pane-${name}`} visible={Math.abs(index - position) < 1} />
-            </PagerLock>
-          </View>
-        ))}
-      </ScrollView>
+      <View style={frame.fill} {...measuring}>
+        <ScrollView
+          ref={scroller}
+          testID="session-pager"
+          horizontal
+          pagingEnabled
+          scrollEnabled={!locked}
+          showsHorizontalScrollIndicator={false}
+          scrollEventThrottle={32}
+          onScroll={follow}
+          style={frame.fill}
+        >
+          {pages.map((name, index) => (
+            <View key={name} style={{ width, height }}>
+              <PagerLock value={setLocked}>
+                <SessionPage name={name} testID={`pane-${name}`} visible={Math.abs(index - position) < 1} />
+              </PagerLock>
+            </View>
+          ))}
+        </ScrollView>
+      </View>
     </>
   );
 }

@@ -24,7 +24,7 @@ export function placeCornerBadges(
   stage: Stage | null,
 ): CornerBadge[] {
   const clearance = roadWidth / 2 + BADGE_RADIUS + 1;
-  const roads = [...thinned(points, 600), ...pits.lane].map(project);
+  const roads = [...thinned(points, 400), ...pits.lane].map(project);
   const badges: CornerBadge[] = [];
   for (const corner of corners) {
     const apex = project(corner);

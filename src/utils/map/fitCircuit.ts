@@ -11,7 +11,7 @@ export interface MapFit extends FlatPoint {
 
 /** Room for the corner numbers outside the road. */
 export const MAP_MARGIN = 26;
-const TURNS = [0, 90, -15, 15, -30, 30, -45, 45, -60, 60, -75, 75];
+const TURNS = [90, -15, 15, -30, 30, -45, 45, -60, 60, -75, 75];
 /** Fans know a circuit one way up, so another way must draw it this much larger. */
 const WORTH_TURNING = 1.15;
 const SHRINKS = Array.from({ length: 25 }, (_, step) => 0.97 ** step);
@@ -24,13 +24,23 @@ export function toScreen({ rotation, scale, x, y }: MapFit, point: FlatPoint): F
 
 /** The largest drawing of the circuit that stays in the pane and out from under its controls. */
 export function fitCircuit(layout: CircuitLayout, stage: Stage): MapFit {
-  const outline = thinned(layout.points, 150);
-  const [usual, ...others] = TURNS.map((turn) => fitAtRotation(outline, layout.rotation + turn, stage));
-  const largest = others.reduce((best, fit) => (fit.scale > best.scale * 1.02 ? fit : best));
-  return largest.scale > usual!.scale * WORTH_TURNING ? largest : usual!;
+  const outline = thinned(layout.points, 100);
+  let best = fitAtRotation(outline, layout.rotation, stage, 0);
+  let toBeat = best.scale * WORTH_TURNING;
+  for (const turn of TURNS) {
+    const fit = fitAtRotation(outline, layout.rotation + turn, stage, toBeat);
+    if (fit.scale > toBeat) [best, toBeat] = [fit, fit.scale * 1.02];
+  }
+  return best;
 }
 
-function fitAtRotation(outline: readonly FlatPoint[], rotation: number, { size, covered }: Stage): MapFit {
+/** Shrinks the drawing until it is clear of the controls, or no larger than `toBeat`. */
+function fitAtRotation(
+  outline: readonly FlatPoint[],
+  rotation: number,
+  { size, covered }: Stage,
+  toBeat: number,
+): MapFit {
   const points = outline.map((point) => toScreen({ rotation, scale: 1, x: 0, y: 0 }, point));
   const bounds = boundsOf(points);
   const [width, height] = [Math.max(1, size.width - 2 * MAP_MARGIN), Math.max(1, size.height - 2 * MAP_MARGIN)];
@@ -48,6 +58,7 @@ function fitAtRotation(outline: readonly FlatPoint[], rotation: number, { size, 
     });
 
   for (const shrink of SHRINKS) {
+    if (fullScale * shrink <= toBeat) break;
     const fit = NUDGES.flatMap((across) => NUDGES.map((down) => placed(fullScale * shrink, across, down))).find(
       isClear,
     );

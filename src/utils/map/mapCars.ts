@@ -9,7 +9,11 @@ export const SAFETY_CAR = '241';
 const GARAGES = { from: 0.3, span: 0.4 };
 
 /** The cars of the timing, by number, so that the list changes only when one of them looks different. */
-export function mapCarsOf({ lines, drivers }: Pick<SessionState, 'lines' | 'drivers'>, type: SessionType): MapCar[] {
+export function mapCarsOf(
+  lines: SessionState['lines'],
+  drivers: SessionState['drivers'],
+  type: SessionType,
+): readonly MapCar[] {
   const entered = lines
     .flatMap((line) => {
       const driver = drivers[line.driverNumber];

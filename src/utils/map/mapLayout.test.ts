@@ -106,10 +106,10 @@ it('tells team-mates apart whatever their order, and leaves cars in the garage u
     { driverNumber: '9', inPit: false, retired: true },
     { driverNumber: '1', inPit: false },
   ];
-  expect(mapCarsOf({ lines, drivers }, 'race')).toMatchObject([
+  expect(mapCarsOf(lines, drivers, 'race')).toMatchObject([
     { id: '1', hollow: false, garage: null },
     { id: '9', hollow: false, out: true },
     { id: '81', hollow: true, tagged: true },
   ]);
-  expect(mapCarsOf({ lines, drivers }, 'practice').map(({ tagged }) => tagged)).toEqual([true, true, false]);
+  expect(mapCarsOf(lines, drivers, 'practice').map(({ tagged }) => tagged)).toEqual([true, true, false]);
 });

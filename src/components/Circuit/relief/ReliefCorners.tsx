@@ -23,6 +23,7 @@ export const ReliefCorners = memo(function ReliefCorners({ corners, director }: 
         testID={`corner-${name}`}
         width={2 * BADGE_RADIUS + (name.length > 2 ? 6 : 1)}
         height={2 * BADGE_RADIUS + 1}
+        restless
         style={styles.badge}
       >
         <Figure bold tone="ash" allowFontScaling={false} style={styles.number}>
