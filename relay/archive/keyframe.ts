@@ -18,5 +18,5 @@ export async function keyframeOf(stream: Buffer): Promise<Buffer | null> {
     // Other requests get their turn while a long stream is merged.
     if (++lines % LINES_PER_TURN === 0) await setImmediate();
   }
-  return state === undefined ? null : Buffer.from(JSON.stringify(state));
+  return state === undefined ? null : Buffer.from(`\uFEFF${JSON.stringify(state)}`);
 }

@@ -56,7 +56,7 @@ export class RadioClips {
   private async headerOf(season: SeasonId, sessionKey: number, token: ViewerToken): Promise<SessionHeader> {
     const { sources, catalogue, onAir, replays } = this.deps;
     const live = onAir.current(sources.of(season))?.session;
-    if (live?.key === sessionKey) return live;
+    if (live?.key === sessionKey && live.archivePath !== null) return live;
     return (await replays.held(season, sessionKey))?.head.header ?? catalogue.findSession(season, sessionKey, token);
   }
 }

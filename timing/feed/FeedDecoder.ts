@@ -84,7 +84,8 @@ export class FeedDecoder {
     const { context } = this;
     context.beginBatch(offsetMs);
     context.snapshot = isSnapshot(data);
-    this.field.settle(context.now);
+    // Samples may be decoded apart from the timing, so they must not decide when its entries are written.
+    if (!topic.endsWith('.z')) this.field.settle(context.now);
     // A snapshot after the end can still bring what a broken connection missed.
     if (Object.hasOwn(TOPIC_PROVIDES, topic) && (!this.progress.closed || context.snapshot)) {
       try {

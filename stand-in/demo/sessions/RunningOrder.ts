@@ -78,6 +78,9 @@ export class RunningOrder {
 
   private gap(car: Car, other: Car): string {
     const laps = Math.floor((this.passesOf(other).length - this.passesOf(car).length) / GATES);
-    return laps > 0 ? `${laps}L` : gapText(this.msBehind(car, other));
+    if (laps > 0) return `${laps}L`;
+    const behindMs = this.msBehind(car, other);
+    // It was still in front at its last gate.
+    return behindMs < 0 ? '' : gapText(behindMs);
   }
 }
