@@ -40,6 +40,14 @@ describe('stream files', () => {
     expect(timeline.carAt('2', 50_000)?.speed).toBe(200);
   });
 
+  it('lose nothing after a line with a stray offset', () => {
+    const { manifest, timeline } = timelineOf({
+      ...streams,
+      TimingData: streams.TimingData!.replace('00:00:50', '60:00:50'),
+    });
+    expect([manifest.durationMs, timeline.at(70_000).lines[1]?.gapToLeader]).toEqual([70_000, '+2.000']);
+  });
+
   it('need a SessionInfo, and say so', () => {
     expect(() => timelineOf({ ...streams, SessionInfo: '00:00:00.000{"Key":1}' })).toThrow(/SessionInfo is incomplete/);
   });

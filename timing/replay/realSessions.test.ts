@@ -13,7 +13,12 @@ import {
   sharedSessionPaths,
   timelineOf,
 } from '../testing/sharedData';
-import { expectPlainMerge, expectRawTelemetry, expectSeekEqualsPlay } from '../testing/timelineChecks';
+import {
+  expectPlainMerge,
+  expectRawTelemetry,
+  expectSeekEqualsPlay,
+  expectWholeStints,
+} from '../testing/timelineChecks';
 import { findLandmarks } from './landmarks';
 import { Timeline } from './Timeline';
 
@@ -48,13 +53,15 @@ describe.skipIf(!hasSharedData)('real sessions', () => {
   });
 
   it.each(sharedSessionPaths())("%s: stints never overlap, and add up to each driver's laps", (path) => {
-    const { lines, stints } = atEnd(path);
-    const covered = (car: string) =>
-      stints
-        .filter(({ driverNumber }) => driverNumber === car)
-        .flatMap(({ startLap, endLap }) => Array.from({ length: endLap! - startLap + 1 }, (_, lap) => startLap + lap));
-    expect(lines.map((line) => covered(line.driverNumber))).toEqual(
-      lines.map(({ laps }) => Array.from({ length: laps }, (_, lap) => lap + 1)),
+    expectWholeStints(atEnd(path));
+  });
+
+  it.each(sharedSessionPaths())('%s: a best lap has the number of the lap that it was set on', (path) => {
+    const { lines, laps } = atEnd(path);
+    const timeOf = (car: string, number: number | null) =>
+      laps.find(({ driverNumber, lap }) => driverNumber === car && lap === number)?.timeMs ?? null;
+    expect(lines.map((line) => timeOf(line.driverNumber, line.bestLapNumber))).toEqual(
+      lines.map((line) => line.bestLap),
     );
   });
 
