@@ -27,7 +27,7 @@ describe('when the hub misbehaves, the relay', () => {
 
   it('mends a routine cut without a word', async () => {
     const negotiations = countNegotiations();
-    const { hub, fan, play, logged } = await startRig({}, { onRequest: negotiations.onRequest });
+    const { hub, play, logged } = await startRig({}, { onRequest: negotiations.onRequest });
     await sleep(50);
     await hub.setFaults({ hub: 'cut' });
     await play(60);
