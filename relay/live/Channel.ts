@@ -2,12 +2,14 @@ import { FEED_TOPICS, SPARE_TIMING_TOPIC } from '../../timing/feed/FeedDecoder';
 import { STALE_AFTER_MS, type HubState, type RelayMessage } from '../../timing/live/protocol';
 import type { FeedBatch } from '../../timing/model/events';
 import type { OnAir, ViewerToken } from '../ports';
+import { Audience } from './Audience';
 import { SUBSCRIBER_TOPICS, type GatedFeed } from './GatedFeed';
 import { GatedFeeds } from './GatedFeeds';
 import { HubLink } from './HubLink';
 import type { LiveLimits } from './limits';
 import { Recorder } from './Recorder';
 import type { Recording } from './Recording';
+import { changesNothing } from './Tape';
 import { serialise, tell, type Viewer } from './Viewer';
 
 const PUBLIC_TOPICS = [
@@ -23,18 +25,21 @@ const OFF_AIR_AFTER_MS = 300_000;
 /** One hub, followed over one anonymous connection, and everyone who is watching it. */
 export class Channel {
   private readonly viewers = new Map<Viewer, GatedFeed | undefined>();
+  private readonly audience = new Audience();
   private readonly gated: GatedFeeds;
   private readonly link: HubLink;
   private readonly ticker: NodeJS.Timeout;
   private readonly recorder = new Recorder({
     onRecording: (recording) => this.welcomeAll(recording),
-    onBatch: (batch) => this.queue(batch),
+    onBatch: (batch) => this.send(batch),
     onDoubt: () => this.link.renew(),
   });
-  private outbox: FeedBatch[] = [];
   /** A recent welcome with no gated data, and the batches since: a crowd that joins at once shares them. */
-  private catchUp: Buffer[] | null = null;
+  private recent: { welcome: Buffer; since: FeedBatch[] } | null = null;
   private hub: HubState = 'connecting';
+  /** Something has been sent since the last tick. */
+  private flowing = false;
+  private toldStreaming: boolean | undefined;
   private leftAt = -Infinity;
   private heardAt: number | null = null;
 
@@ -77,8 +82,7 @@ export class Channel {
   }
 
   join(viewer: Viewer, token: ViewerToken): void {
-    // The welcome already holds what is in the outbox.
-    this.flush();
+    this.audience.seat(viewer);
     const joined = token === null ? undefined : this.gated.join(viewer, token);
     const feed = typeof joined === 'object' ? joined : undefined;
     this.viewers.set(viewer, feed);
@@ -87,13 +91,15 @@ export class Channel {
     const { recording } = this.recorder;
     if (!recording) return;
     if (feed) return tell([viewer], recording.welcomeFor(feed.tape));
-    this.catchUp ??= [serialise(recording.welcomeFor(undefined))];
-    for (const text of this.catchUp) viewer.write(text);
+    const { welcome, since } = (this.recent ??= { welcome: serialise(recording.welcomeFor(undefined)), since: [] });
+    viewer.write(welcome);
+    if (since.length > 0) tell([viewer], { type: 'batches', batches: since });
   }
 
   leave(viewer: Viewer): void {
     this.viewers.get(viewer)?.leave(viewer);
     this.viewers.delete(viewer);
+    this.audience.unseat(viewer);
     this.leftAt = performance.now();
   }
 
@@ -127,34 +133,37 @@ export class Channel {
     if (this.hub === hub) return;
     this.hub = hub;
     this.onHubState(hub);
-    tell(this.viewers.keys(), this.status());
+    this.tellStatus();
   }
 
   private tick(): void {
-    this.catchUp = null;
+    const { flowing, toldStreaming } = this;
+    this.flowing = false;
+    this.recent = null;
     this.gated.tick();
+    // While updates flow they are the sign of life, and a round of statuses would only hold them up.
+    if (flowing && toldStreaming === this.onAir?.streaming) return;
     if (this.hub === 'connected' && this.heardIn(STALE_AFTER_MS)) this.recorder.tick();
+    this.tellStatus();
+  }
+
+  private tellStatus(): void {
+    this.toldStreaming = this.onAir?.streaming;
+    this.audience.flush();
     tell(this.viewers.keys(), this.status());
   }
 
   private welcomeAll(recording: Recording): void {
-    this.outbox = [];
-    this.catchUp = null;
+    this.recent = null;
     this.gated.follow(recording);
-    tell(this.viewers.keys(), this.status());
+    this.tellStatus();
     // Every token's tape is still empty.
     tell(this.viewers.keys(), recording.welcomeFor(undefined));
   }
 
-  /** Messages that arrive together leave together: one write for each viewer, not one for each message. */
-  private queue(batch: FeedBatch): void {
-    if (this.outbox.push(batch) === 1) setImmediate(() => this.flush());
-  }
-
-  private flush(): void {
-    if (this.outbox.length === 0) return;
-    const text = serialise({ type: 'batches', batches: this.outbox.splice(0) });
-    this.catchUp?.push(text);
-    for (const viewer of this.viewers.keys()) viewer.write(text);
+  private send(batch: FeedBatch): void {
+    this.flowing ||= !changesNothing(batch);
+    this.recent?.since.push(batch);
+    this.audience.send(batch);
   }
 }

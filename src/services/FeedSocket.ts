@@ -17,7 +17,7 @@ interface FeedEvents {
 
 const FIRST_RETRY_MS = 10_000;
 const LONGEST_RETRY_MS = 60_000;
-/** The relay sends its status every second, so this much silence is a dead connection that has not said so. */
+/** The relay sends something every second or two, so this much silence is a dead connection that has not said so. */
 const SILENCE_MS = 8000;
 /** A connection that lasted this long is retried at once: one cut does not mean that the relay is gone. */
 const STEADY_MS = 2000;

@@ -104,6 +104,8 @@ export class LiveSession {
   private receive(message: RelayMessage, token: string | null): void {
     switch (message.type) {
       case 'batches':
+        // No status comes while timing flows.
+        if (message.batches.some(({ lines, journal }) => lines.length + journal.length > 0)) this.heardAt = Date.now();
         return this.incoming?.append(message.batches, performance.now());
       case 'status': {
         const { hub, streaming, quietMs } = message;
