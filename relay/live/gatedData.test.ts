@@ -105,10 +105,13 @@ describe('a token', () => {
     const token = paid();
     const viewer = await new TestViewer(relay.origin, token).welcomed();
     await settled(viewer);
-    const answer = await fetch(`${relay.origin}/api/seasons/${DEMO_YEAR}/archive`, {
-      headers: { authorization: `Bearer ${token}` },
-    });
-    expect(answer.status).toBe(200);
+    const ask = async (path) => {
+      const headers = { authorization: `Bearer ${token}` };
+      return (await fetch(`${relay.origin}/api/seasons/${DEMO_YEAR}/${path}`, { headers })).json();
+    };
+    expect((await ask('archive')).sessions).not.toEqual([]);
+    // The host answers 403 for a clip that is not there yet, which is neither a ban nor a refusal (pitfall 23).
+    expect((await ask(`sessions/${FEATURED.practice}/radio/TeamRadio/late.mp3`)).code).toBe('notPublished');
     await hub.setFaults({ hub: '401' });
     await hub.setFaults({ hub: 'cut' });
     await until(() => viewer.access === 'refused');
