@@ -1,7 +1,7 @@
 import { fields, instant } from '../../timing/feed/values';
 
 /** Longer than a day of testing. */
-export const LONGEST_SESSION_MS = 16 * 3_600_000;
+const LONGEST_SESSION_MS = 16 * 3_600_000;
 /** A timestamp this far ahead of the clock is believed only once the next one agrees. */
 const LEAP_MS = 60_000;
 const HEARTBEAT_LEAD_MS = 2000;
@@ -30,6 +30,11 @@ export class FeedClock {
     return this.offsetMs + Math.round(performance.now() - this.movedAt);
   }
 
+  /** Whether that moment is too late for this recording. */
+  isOutrunBy(utcMs: number): boolean {
+    return utcMs - this.zeroUtcMs > LONGEST_SESSION_MS;
+  }
+
   /** The offset of an update. */
   stamp(utcMs: number): number {
     const claimedMs = utcMs - this.zeroUtcMs;
@@ -41,7 +46,7 @@ export class FeedClock {
   /** The offset of a snapshot, which may follow a gap of any length. */
   moveTo(utcMs: number): number {
     const offsetMs = utcMs - this.zeroUtcMs;
-    if (offsetMs > this.offsetMs && offsetMs <= LONGEST_SESSION_MS) {
+    if (offsetMs > this.offsetMs && !this.isOutrunBy(utcMs)) {
       this.offsetMs = offsetMs;
       this.movedAt = performance.now();
     }

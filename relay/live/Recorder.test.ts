@@ -1,6 +1,8 @@
 import { readFileSync } from 'node:fs';
 import { join } from 'node:path';
+import fc from 'fast-check';
 import { describe, expect, it, vi } from 'vitest';
+import { FEED_TOPICS } from '../../timing/feed/FeedDecoder';
 import { instant } from '../../timing/feed/values';
 import { LiveCopy } from '../../timing/live/LiveCopy';
 import { hasSharedData, SHARED_DATA } from '../../timing/testing/sharedData';
@@ -141,6 +143,32 @@ describe('the recorder', () => {
     recorder.snapshot(snapshotAt(25));
     recorder.update('Heartbeat', {}, utc(26));
     expect(copy().recording).not.toBe(first);
+  });
+
+  it('keeps its history through a snapshot with a wild date', () => {
+    const { recorder, copy } = record();
+    recorder.snapshot(snapshotAt(0));
+    const { recording } = copy();
+    recorder.snapshot(snapshotAt(86_400_000));
+    recorder.update('Heartbeat', {}, utc(15));
+    expect(copy().recording).toBe(recording);
+  });
+
+  it('can still welcome a viewer, whatever the hub has sent', () => {
+    const topic = fc.constantFrom('SessionInfo', 'Heartbeat', ...FEED_TOPICS);
+    const stamp = fc.oneof(fc.integer({ min: -100, max: 100 }).map(utc), fc.constantFrom(NaN, 0, 8e15));
+    const messages = fc.array(fc.tuple(fc.boolean(), topic, fc.jsonValue({ maxDepth: 3 }), stamp));
+    const survives = (sent) => {
+      const { recorder, copy } = record();
+      recorder.snapshot(snapshotAt(0));
+      for (const [whole, name, data, utcMs] of sent) {
+        if (whole) recorder.snapshot(snapshotAt(50, { [name]: data }));
+        else recorder.update(name, data, utcMs);
+        recorder.tick();
+      }
+      expect(new LiveCopy(recorder.recording.welcomeFor(undefined), 0).recording).toBe(copy().recording);
+    };
+    fc.assert(fc.property(messages, survives), { seed: 5, numRuns: 300 });
   });
 
   it('counts what it cannot read, and goes on', () => {

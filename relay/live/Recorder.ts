@@ -2,7 +2,7 @@ import { mergeDelta } from '../../timing/feed/merge';
 import { readSessionInfo } from '../../timing/feed/sessionInfo';
 import type { SessionHeader } from '../../timing/model/calendar';
 import type { FeedBatch } from '../../timing/model/events';
-import { LONGEST_SESSION_MS, snapshotUtc } from './FeedClock';
+import { snapshotUtc } from './FeedClock';
 import { Recording } from './Recording';
 import { changesNothing } from './Tape';
 
@@ -18,7 +18,7 @@ type Topics = Record<string, unknown>;
 /** A snapshot's own time is good to one heartbeat; one that is further behind what we have heard is suspect. */
 const BEHIND_MS = 20_000;
 /** Single timestamps can be minutes stale. This many in a row mean that the hub has started over. */
-const STALE_RUN = 20;
+const STRAY_RUN = 20;
 /** Leaves room for a message that is still on its way. */
 const TICK_MARGIN_MS = 1000;
 
@@ -29,7 +29,7 @@ export class Recorder {
   private skippedBefore = 0;
   /** Either stale or the start of another recording: the next update tells which. */
   private suspect: Topics | null = null;
-  private staleRun = 0;
+  private strayRun = 0;
 
   constructor(private readonly events: RecorderEvents) {}
 
@@ -43,11 +43,8 @@ export class Recorder {
 
   snapshot(topics: Topics): void {
     const utcMs = snapshotUtc(topics);
-    const clock = this.recording?.tape.clock;
-    const behind = clock !== undefined && utcMs < clock.utcMs - BEHIND_MS;
-    this.suspect = behind ? topics : null;
-    // A session that is put off to the next day keeps its key.
-    if (!behind) this.adopt(topics, clock !== undefined && utcMs > clock.zeroUtcMs + LONGEST_SESSION_MS);
+    if (!this.isBehind(utcMs)) this.adopt(topics, false);
+    this.suspect = this.isAstray(utcMs) ? topics : null;
   }
 
   update(topic: string, data: unknown, utcMs: number): void {
@@ -113,13 +110,22 @@ export class Recorder {
     }
   }
 
+  private isBehind(utcMs: number): boolean {
+    return this.recording !== null && utcMs < this.recording.tape.clock.utcMs - BEHIND_MS;
+  }
+
+  /** A session that is put off to the next day keeps its key, but needs another recording. */
+  private isAstray(utcMs: number): boolean {
+    return this.isBehind(utcMs) || (this.recording?.tape.clock.isOutrunBy(utcMs) ?? false);
+  }
+
   private weigh(utcMs: number): void {
     const { recording, suspect } = this;
     if (!recording || Number.isNaN(utcMs)) return;
-    const stale = utcMs < recording.tape.clock.utcMs - BEHIND_MS;
-    this.staleRun = stale && !suspect ? this.staleRun + 1 : 0;
+    const astray = this.isAstray(utcMs);
+    this.strayRun = astray && !suspect ? this.strayRun + 1 : 0;
     this.suspect = null;
-    if (suspect && stale) this.adopt(suspect, true);
-    else if (suspect || this.staleRun === STALE_RUN) this.events.onDoubt();
+    if (suspect && astray) this.adopt(suspect, true);
+    else if (suspect || this.strayRun === STRAY_RUN) this.events.onDoubt();
   }
 }
