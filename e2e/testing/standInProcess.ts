@@ -5,7 +5,7 @@ import { createInterface } from 'node:readline';
 export interface RunningStandIn {
   url: string;
   /** Posts an order to `/control/faults`, `/control/live` or `/control/tokens`, or reads `/control/status`. */
-  control(what: string, order?: object);
+  control(what: string, order?: object): Promise<unknown>;
   dispose(): Promise<void>;
 }
 

@@ -90,7 +90,7 @@ export class Channel {
     tell([viewer], this.status());
     const { recording } = this.recorder;
     if (!recording) return;
-    if (feed) return tell([viewer], recording.welcomeFor(feed.tape));
+    if (feed?.tape?.blank === false) return tell([viewer], recording.welcomeFor(feed.tape));
     const { welcome, since } = (this.recent ??= { welcome: serialise(recording.welcomeFor(undefined)), since: [] });
     viewer.write(welcome);
     if (since.length > 0) tell([viewer], { type: 'batches', batches: since });

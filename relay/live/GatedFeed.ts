@@ -57,7 +57,7 @@ export class GatedFeed {
   follow(recording: Recording | null): void {
     this.disconnect();
     this.recording = recording;
-    this.tape = recording ? new Tape(recording.session.type, recording.tape.clock.zeroUtcMs) : undefined;
+    this.tape = recording ? new Tape(recording.session, recording.tape.clock.zeroUtcMs) : undefined;
     this.connect();
   }
 

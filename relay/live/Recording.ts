@@ -21,7 +21,7 @@ export class Recording {
     public session: SessionHeader,
     zeroUtcMs: number,
   ) {
-    this.tape = new Tape(session.type, zeroUtcMs);
+    this.tape = new Tape(session, zeroUtcMs);
   }
 
   /** False for the final state that the hub goes on serving between sessions. */

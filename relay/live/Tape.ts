@@ -1,7 +1,8 @@
+import { lastsAllDay } from '../../timing/feed/decodeSession';
 import { FEED_TOPICS, FeedDecoder, MAX_SAMPLE_SKEW_MS, SPARE_TIMING_TOPIC } from '../../timing/feed/FeedDecoder';
 import { fields, items } from '../../timing/feed/values';
 import { finalisedAt } from '../../timing/live/finalisedAt';
-import type { SessionType } from '../../timing/model/calendar';
+import type { SessionHeader } from '../../timing/model/calendar';
 import type { FeedBatch } from '../../timing/model/events';
 import { chunkIndexAt, decodeChunk, encodeChunk, type Chunk } from '../../timing/replay/chunk';
 import { Timeline } from '../../timing/replay/Timeline';
@@ -13,13 +14,16 @@ export class Tape {
   readonly clock: FeedClock;
   readonly timeline = new Timeline();
   finalisedMs: number | null = null;
+  /** Nothing has come yet, as with a free account. */
+  blank = true;
   private readonly decoder: FeedDecoder;
   private readonly sealed: Uint8Array[] = [];
   private hasTimingData = false;
 
-  constructor(type: SessionType, zeroUtcMs: number) {
+  constructor(session: SessionHeader, zeroUtcMs: number) {
     this.clock = new FeedClock(zeroUtcMs);
-    this.decoder = new FeedDecoder({ type, zeroUtcMs, inflate: inflateBatch });
+    const allDay = lastsAllDay(session);
+    this.decoder = new FeedDecoder({ type: session.type, allDay, zeroUtcMs, inflate: inflateBatch });
   }
 
   get skipped(): number {
@@ -31,6 +35,7 @@ export class Tape {
     const readAs = topic === SPARE_TIMING_TOPIC && !this.hasTimingData ? 'TimingData' : topic;
     const batch = this.decoder.read(readAs, data, offsetMs);
     this.timeline.append(batch);
+    this.blank &&= changesNothing(batch);
     this.finalisedMs = finalisedAt(batch.journal, this.finalisedMs);
     this.seal();
     return batch;

@@ -11,6 +11,12 @@ const CUTS = 20;
 const timeless = (value) =>
   JSON.parse(JSON.stringify(value, (key, field) => (key === 'offsetMs' || key === 'pitEntryMs' ? undefined : field)));
 const startOf = ({ journal }) => journal.find(([, kind, phase]) => kind === 'phase' && phase === 'Started')[0];
+const carsAt = (timeline, atMs) =>
+  timeless(
+    timeline
+      .at(atMs)
+      .lines.flatMap(({ driverNumber: car }) => [timeline.positionAt(car, atMs), timeline.carAt(car, atMs)]),
+  ).filter(Boolean);
 
 describe.skipIf(!hasSharedData)('the China Sprint, streamed through the hub', () => {
   // Stationary times are published only in the archive.
@@ -33,8 +39,8 @@ describe.skipIf(!hasSharedData)('the China Sprint, streamed through the hub', ()
     for (const raceMs of [20_000, 200_000, 1_300_000]) {
       const [liveMs, replayMs] = [startOf(timeline) + raceMs, startOf(replay) + raceMs];
       expect(timeless(await latecomer.rewindTo(liveMs))).toEqual(timeless(replay.at(replayMs)));
-      expect(timeline.positionAt('63', liveMs)).toEqual({ ...replay.positionAt('63', replayMs), offsetMs: liveMs });
-      expect(timeline.carAt('63', liveMs).rpm).toBe(replay.carAt('63', replayMs).rpm);
+      expect(carsAt(timeline, liveMs).length).toBeGreaterThan(30);
+      expect(carsAt(timeline, liveMs)).toEqual(carsAt(replay, replayMs));
     }
   });
 

@@ -1,17 +1,18 @@
 import { once } from 'node:events';
 import { WebSocket } from 'ws';
 import { LiveCopy } from '../../../timing/live/LiveCopy';
-import { LIVE_VERSION, relayMessageSchema } from '../../../timing/live/protocol';
+import { LIVE_VERSION, relayMessageSchema, type Access, type RelayMessage } from '../../../timing/live/protocol';
 import { chunkIndexAt, decodeChunk } from '../../../timing/replay/chunk';
 
 /** Follows a relay as the app does, and keeps all that it is sent. */
 export class TestViewer {
   readonly socket: WebSocket;
   readonly closed: Promise<number>;
-  readonly messages = [];
-  copy: LiveCopy;
-  status;
-  access;
+  readonly messages: RelayMessage[] = [];
+  /** Both are set once `welcomed` has resolved. */
+  copy!: LiveCopy;
+  status!: Extract<RelayMessage, { type: 'status' }>;
+  access: Access | undefined;
 
   constructor(
     private readonly origin: string,
@@ -56,12 +57,13 @@ export class TestViewer {
   /** How much subscribers' data this viewer was sent, or can fetch. */
   async gatedItems(): Promise<number> {
     const minutes = Array.from({ length: chunkIndexAt(this.copy.timeline.endMs) + 1 }, (_, index) => index);
+    const welcomes = this.messages.filter((message) => message.type === 'welcome');
     const chunks = [
-      ...this.messages.flatMap(({ chunks = [] }) => chunks.map((text) => decodeChunk(Buffer.from(text, 'base64')))),
+      ...welcomes.flatMap(({ chunks }) => chunks.map((text) => decodeChunk(Buffer.from(text, 'base64')))),
       ...(await Promise.all(minutes.map((index) => this.fetchChunk(index)))),
     ];
-    const batches = this.messages.flatMap(({ batches = [] }) => batches);
-    const journal = [...this.messages, ...batches].flatMap(({ journal = [] }) => journal);
+    const batches = this.messages.flatMap((message) => (message.type === 'batches' ? message.batches : []));
+    const journal = [...welcomes, ...batches].flatMap(({ journal }) => journal);
     return (
       chunks.flatMap(({ positions, cars }) => [...positions.times, ...cars.times]).length +
       batches.flatMap(({ positions, cars }) => [...positions, ...cars]).length +
