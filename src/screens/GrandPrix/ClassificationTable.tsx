@@ -6,6 +6,7 @@ import type { Classified } from '../../../timing/results/model';
 import { ColumnCaptions } from '../../components/ColumnCaptions';
 import { EntrantLine } from '../../components/EntrantLine';
 import { Figure } from '../../components/Figure';
+import { Words } from '../../components/Words';
 import { useWording } from '../../hooks/useWording';
 import { table } from '../../styles/standings.styles';
 import { formatLapTime } from '../../utils/lapTime';
@@ -43,12 +44,9 @@ export function ClassificationTable({ rows, type }: Props): ReactElement {
   const racing = isRacing(type);
   const inParts = isQualifying(type) && rows.some(({ partBests }) => partBests.some(Boolean));
 
-  function detail({ driver, laps, flagPosition }: Classified): string {
-    const atFlag = flagPosition && t('atFlag', { place: wording.ordinal(flagPosition) });
-    return [driver.teamName, laps !== null && !inParts && t('laps', { count: laps }), atFlag]
-      .filter(Boolean)
-      .join(' · ');
-  }
+  const lapsOf = ({ laps }: Classified): string => (laps === null ? '' : t('laps', { count: laps }));
+  const detail = (row: Classified): string =>
+    [row.driver.teamName, !racing && !inParts && lapsOf(row)].filter(Boolean).join(' · ');
   function outcome(row: Classified): string {
     if (row.penalised) return t('penalised');
     if (row.retired) return t('retired');
@@ -79,12 +77,24 @@ export function ClassificationTable({ rows, type }: Props): ReactElement {
             name={row.driver.fullName}
             kind="driver"
             detail={detail(row)}
+            marks={
+              row.flagPosition !== null && (
+                <Words size="caption" tone="mist">
+                  {t('atFlag', { place: wording.ordinal(row.flagPosition) })}
+                </Words>
+              )
+            }
           >
             {racing ? (
               <>
-                <Figure testID="outcome" tone={row.retired || row.penalised ? 'ash' : 'chalk'} style={table.wideCell}>
-                  {outcome(row)}
-                </Figure>
+                <View>
+                  <Figure testID="outcome" tone={row.retired || row.penalised ? 'ash' : 'chalk'} style={table.wideCell}>
+                    {outcome(row)}
+                  </Figure>
+                  <Figure size="caption" tone="ash" style={table.wideCell}>
+                    {lapsOf(row)}
+                  </Figure>
+                </View>
                 <Figure testID="points" bold style={table.narrowCell}>
                   {row.points ? wording.number(row.points) : ''}
                 </Figure>

@@ -40,11 +40,8 @@ function Championship({ report, kind }: { report: StandingsReport; kind: Standin
         <NoticePanel compact icon="eye-off-outline" title={t('common:notPublished')} />
       ) : (
         <>
-          {stage.complete ? (
-            <LeaderCard rows={rows} stage={stage} />
-          ) : (
-            <Remark icon="alert-circle-outline" text={t('basis.incomplete.remark')} />
-          )}
+          {!stage.complete && <Remark icon="alert-circle-outline" text={t('basis.incomplete.remark')} />}
+          {stage.complete && view === 'table' && <LeaderCard rows={rows} stage={stage} />}
           {view === 'table' ? (
             <StandingsTable rows={rows} kind={kind} stages={stages} drivers={history.drivers} />
           ) : (
