@@ -163,16 +163,7 @@ test('a session that the index lacks replays through the stand-in, and one on ai
   startRelay,
 }) => {
   test.skip(!hasSharedData, `No recorded sessions in ${SHARED_ARCHIVE}`);
-  const standIn = await launchStandIn([
-    '--port',
-    '0',
-    '--archive',
-    SHARED_ARCHIVE,
-    '--live',
-    '9535',
-    '--from',
-    '00:20:00',
-  ]);
+  const standIn = await launchStandIn(['--archive', SHARED_ARCHIVE, '--live', '9535', '--from', '00:20:00']);
   try {
     const { url } = await startRelay(['--upstream', standIn.url]);
     await expect.poll(async () => (await (await fetch(`${url}/api/seasons/2024`)).json()).onAir?.key).toBe(9535);

@@ -49,7 +49,7 @@ export function createWording(t: TFunction<'names'>, locale: string): Wording {
     locale,
     date: (when, options) => dates(options).format(new Date(when)),
     number: (value, options = {}) => numbers(options).format(value),
-    ordinal: (place) => t('place', { count: place, ordinal: true }),
+    ordinal: remembered((place) => t('place', { count: place, ordinal: true })),
     gap(text) {
       const behind = /^\+(\d+) LAPS?$/.exec(text);
       if (behind) return t('lapsBehind', { count: Number(behind[1]) });

@@ -1,4 +1,4 @@
-import type { ReactElement } from 'react';
+import { memo, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 import type { Meeting } from '../../../timing/model/calendar';
@@ -16,12 +16,12 @@ import { TopThree } from './TopThree';
 
 interface Props {
   meeting: Meeting;
-  /** The relay is still reading results. */
+  /** The relay may still be reading its result. */
   pending: boolean;
   onOpen: (meetingKey: number) => void;
 }
 
-export function MeetingCard({ meeting, pending, onOpen }: Props): ReactElement {
+export const MeetingCard = memo(function MeetingCard({ meeting, pending, onOpen }: Props): ReactElement {
   const { t } = useTranslation('season');
   const wording = useWording();
   const { covered, reveal } = useCover(meeting.key);
@@ -62,4 +62,4 @@ export function MeetingCard({ meeting, pending, onOpen }: Props): ReactElement {
       {podium && covered && <ResultCover label={t('meeting.showPodium')} onReveal={reveal} />}
     </Card>
   );
-}
+});

@@ -41,7 +41,7 @@ export function MeetingList({ query: { data, failure, refresh }, onMeeting, onDe
       )}
       {data.missing && <Remark testID="season-missing" text={t(`missing.${data.missing}`)} />}
       {data.meetings.map((meeting) => (
-        <MeetingCard key={meeting.key} meeting={meeting} pending={data.pending} onOpen={onMeeting} />
+        <MeetingCard key={meeting.key} meeting={meeting} pending={data.pending && !meeting.podium} onOpen={onMeeting} />
       ))}
     </View>
   );

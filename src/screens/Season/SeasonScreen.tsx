@@ -1,4 +1,4 @@
-import { useState, type ReactElement } from 'react';
+import { useCallback, useState, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 import type { SeasonId } from '../../../timing/model/calendar';
@@ -98,12 +98,10 @@ export function SeasonScreen({ route, navigation }: SeasonStackProps<'Season'>):
   const { t } = useTranslation();
   const home = useHomeSeason();
   const year = route.params?.year ?? home;
-  if (year === null) return <NoticePanel busy title={t('loading')} />;
-  return (
-    <SeasonPage
-      year={year}
-      onYear={(chosen) => navigation.setParams({ year: chosen })}
-      onMeeting={(meetingKey, itsYear = year) => navigation.navigate('GrandPrix', { year: itsYear, meetingKey })}
-    />
+  const openMeeting = useCallback(
+    (meetingKey: number, itsYear = year!) => navigation.navigate('GrandPrix', { year: itsYear, meetingKey }),
+    [navigation, year],
   );
+  if (year === null) return <NoticePanel busy title={t('loading')} />;
+  return <SeasonPage year={year} onYear={(chosen) => navigation.setParams({ year: chosen })} onMeeting={openMeeting} />;
 }

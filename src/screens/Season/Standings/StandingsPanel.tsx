@@ -1,4 +1,4 @@
-import { useMemo, useState, type ReactElement } from 'react';
+import { memo, useMemo, useState, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 import type { StandingKind, StandingsReport } from '../../../../timing/results/model';
@@ -18,7 +18,13 @@ import { StageHeader, type StandingsView } from './StageHeader';
 import { StandingsRemarks } from './StandingsRemarks';
 import { StandingsTable } from './StandingsTable';
 
-function Championship({ report, kind }: { report: StandingsReport; kind: StandingKind }): ReactElement {
+const Championship = memo(function Championship({
+  report,
+  kind,
+}: {
+  report: StandingsReport;
+  kind: StandingKind;
+}): ReactElement {
   const { t } = useTranslation(['standings', 'common']);
   const { history } = report;
   const [chosenKey, setChosenKey] = useState<number | null>(null);
@@ -52,7 +58,7 @@ function Championship({ report, kind }: { report: StandingsReport; kind: Standin
       <StandingsRemarks report={report} stage={stage} />
     </>
   );
-}
+});
 
 interface Props {
   query: StandingsQuery;

@@ -48,37 +48,36 @@ function StandingRow({ row, stage, pointsCell, open, onPress }: RowProps): React
   const behind = row.gapToLeader > 0 ? t('spoken.behind', { gap: wording.number(row.gapToLeader) }) : '';
 
   return (
-    <Touch
-      aria-expanded={open}
-      aria-label={words.sentence({ ...row, name }, [behind, team, ...spokenHonours])}
-      onPress={onPress}
-    >
-      <EntrantLine
-        rank={row.ranked ? row.position : null}
-        movement={row.movement}
-        colour={row.teamColour}
-        name={name}
-        kind={row.kind}
-        detail={team}
-        marks={honours.map((what) => (
-          <Honour key={what} what={what} text={words.counted(row[what], stage)} />
-        ))}
-        share={row.points / (row.points + row.gapToLeader || 1)}
-      >
-        <Figure testID="gained" size="caption" tone="sky" style={table.narrowCell}>
-          {words.signed(row.gained)}
-        </Figure>
-        <View>
-          <Figure testID="points" size="heading" bold style={pointsCell}>
-            {wording.number(row.points)}
+    <Touch aria-expanded={open} onPress={onPress}>
+      <View role="img" aria-label={words.sentence({ ...row, name }, [behind, team, ...spokenHonours])}>
+        {' '}
+        <EntrantLine
+          rank={row.ranked ? row.position : null}
+          movement={row.movement}
+          colour={row.teamColour}
+          name={name}
+          kind={row.kind}
+          detail={team}
+          marks={honours.map((what) => (
+            <Honour key={what} what={what} text={words.counted(row[what], stage)} />
+          ))}
+          share={row.points / (row.points + row.gapToLeader || 1)}
+        >
+          <Figure testID="gained" size="caption" tone="sky" style={table.narrowCell}>
+            {words.signed(row.gained)}
           </Figure>
-          {row.gapToLeader > 0 && (
-            <Figure testID="behind" size="caption" tone="ash" style={table.cell}>
-              {words.signed(-row.gapToLeader)}
+          <View>
+            <Figure testID="points" size="heading" bold style={pointsCell}>
+              {wording.number(row.points)}
             </Figure>
-          )}
-        </View>
-      </EntrantLine>
+            {row.gapToLeader > 0 && (
+              <Figure testID="behind" size="caption" tone="ash" style={table.cell}>
+                {words.signed(-row.gapToLeader)}
+              </Figure>
+            )}
+          </View>
+        </EntrantLine>
+      </View>
     </Touch>
   );
 }
