@@ -34,10 +34,12 @@ export class FlagRecords {
   async of(source: Source, session: SessionHeader, asker: Asker): Promise<Recalled<FlagRecord>> {
     if (session.archivePath === null) return { value: null, pending: false, failure: null };
     const recent = Date.now() - Date.parse(session.end) < UNSETTLED_MS;
+    // Reading the demo's again would simulate the same race.
+    const settledAgeMs = source.id === 'demo' ? Infinity : DAY_MS;
     const question = {
       source,
       path: session.archivePath,
-      maxAgeMs: (record: FlagRecord | null) => (recent ? 2 * MINUTE_MS : record?.wholeField ? DAY_MS : HOUR_MS),
+      maxAgeMs: (record: FlagRecord | null) => (recent ? 2 * MINUTE_MS : record?.wholeField ? settledAgeMs : HOUR_MS),
       load: () => fetchRecord(source, session, asker.token),
     };
     return this.records.recall(question, asker);

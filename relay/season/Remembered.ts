@@ -44,6 +44,8 @@ export interface Question<T> {
   source: Source;
   /** The file or session that it is about. */
   path: string;
+  /** The answer would mislead after a restart. */
+  fleeting?: boolean;
   maxAgeMs(value: T | null): number;
   load(): Promise<T | null>;
 }
@@ -55,8 +57,8 @@ interface Entry<T> {
 
 const keyOf = ({ source, path }: Question<unknown>): string => `${source.scope} ${path}`;
 const isFolder = (source: Source): boolean => source.archive.sessionPaths !== undefined;
-/** A folder and the demo can be read again at any time, so nothing of theirs is written to disk. */
-const isDurable = (source: Source): boolean => source.id === 'real' && !isFolder(source);
+/** A folder can be read again at any time, so nothing of it is written to disk. */
+const isDurable = ({ source, fleeting }: Question<unknown>): boolean => !fleeting && !isFolder(source);
 
 /** What the archive said, kept in memory and on disk, so that it still shows when the archive is slow or shut. */
 export class Remembered<T> {
@@ -101,7 +103,7 @@ export class Remembered<T> {
 
   private async held(question: Question<T>): Promise<Entry<T> | undefined> {
     const key = keyOf(question);
-    if (isDurable(question.source) && !this.entries.has(key)) {
+    if (isDurable(question) && !this.entries.has(key)) {
       const stored = await this.store.read(key, this.entrySchema);
       if (stored && !this.entries.has(key)) this.entries.set(key, stored);
     }
@@ -119,7 +121,7 @@ export class Remembered<T> {
   }
 
   private async refresh(question: Question<T>, held: Entry<T> | undefined): Promise<Entry<T>> {
-    const [key, durable] = [keyOf(question), isDurable(question.source)];
+    const [key, durable] = [keyOf(question), isDurable(question)];
     const value = await this.inTurn(() => this.load(question));
     // The sport has withdrawn files before; what was read from them stays.
     const entry = { value: value ?? (durable ? held?.value : null) ?? null, atMs: Date.now() };

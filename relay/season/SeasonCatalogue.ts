@@ -109,7 +109,8 @@ export class SeasonCatalogue implements Catalogue {
       return index === null ? null : readSeasonIndex(index, path);
     };
     const maxAgeMs = (value: SessionHeader[] | null): number => (stillGrows || !value ? MINUTE_MS : HOUR_MS);
-    return this.indexes.recall({ source, path, maxAgeMs, load }, asker);
+    // The demo's next meeting moves with the date.
+    return this.indexes.recall({ source, path, maxAgeMs, load, fleeting: source.id === 'demo' }, asker);
   }
 
   private header(source: Source, sessionPath: string, asker: Asker): Promise<Recalled<SessionHeader>> {
