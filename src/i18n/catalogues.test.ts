@@ -103,6 +103,9 @@ describe('the code', () => {
     .filter(({ path }) => !path.startsWith('timing'))
     .map(({ path, text }) => ({ text, strings: stringsIn(path, text) }));
 
+  // The phone's own permission prompts take their texts from there.
+  const appConfig = readFileSync('app.config.ts', 'utf8');
+
   it.each(english)('uses every key of $namespace', ({ namespace, texts }) => {
     const users = views.filter(({ text }) => namespace === 'common' || new RegExp(`['\`]${namespace}[':]`).test(text));
     const names = (strings: RegExp[], key: string) =>
@@ -115,6 +118,7 @@ describe('the code', () => {
         ),
       );
     const used = (key: string) =>
+      (appConfig.includes(`/${namespace}/`) && appConfig.includes(key)) ||
       users.some(
         ({ text, strings }) =>
           names(strings, key) ||

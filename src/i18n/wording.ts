@@ -1,5 +1,6 @@
 import type { TFunction } from 'i18next';
 import type { Compound } from '../../timing/model/session';
+import { remembered } from '../utils/remembered';
 
 export interface Wording {
   /** A BCP 47 tag, such as `fr-CA`. */
@@ -29,17 +30,8 @@ const slug = (name: string) =>
     .toLowerCase()
     .replace(/[^a-z0-9]+/g, '_');
 
-/** Building an `Intl` formatter costs far more than using one. */
-function remembered<Options, Format>(build: (options: Options) => Format): (options: Options) => Format {
-  const built = new Map<string, Format>();
-  return (options) => {
-    const key = JSON.stringify(options);
-    if (!built.has(key)) built.set(key, build(options));
-    return built.get(key)!;
-  };
-}
-
 export function createWording(t: TFunction<'names'>, locale: string): Wording {
+  // Building an `Intl` formatter costs far more than using one.
   const dates = remembered((options: Intl.DateTimeFormatOptions) => new Intl.DateTimeFormat(locale, options));
   const numbers = remembered((options: Intl.NumberFormatOptions) => new Intl.NumberFormat(locale, options));
   const namesOf = remembered((group: NameGroup) => new Map(Object.entries(t(group, { returnObjects: true }))));
@@ -49,7 +41,7 @@ export function createWording(t: TFunction<'names'>, locale: string): Wording {
     locale,
     date: (when, options) => dates(options).format(new Date(when)),
     number: (value, options = {}) => numbers(options).format(value),
-    ordinal: remembered((place) => t('place', { count: place, ordinal: true })),
+    ordinal: remembered((place: number) => t('place', { count: place, ordinal: true })),
     gap(text) {
       const behind = /^\+(\d+) LAPS?$/.exec(text);
       if (behind) return t('lapsBehind', { count: Number(behind[1]) });

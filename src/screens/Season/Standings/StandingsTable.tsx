@@ -50,7 +50,6 @@ function StandingRow({ row, stage, pointsCell, open, onPress }: RowProps): React
   return (
     <Touch aria-expanded={open} onPress={onPress}>
       <View role="img" aria-label={words.sentence({ ...row, name }, [behind, team, ...spokenHonours])}>
-        {' '}
         <EntrantLine
           rank={row.ranked ? row.position : null}
           movement={row.movement}
