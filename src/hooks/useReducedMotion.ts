@@ -1,13 +1,10 @@
-import { useEffect, useState } from 'react';
 import { AccessibilityInfo } from 'react-native';
+import { create } from 'zustand';
 
-/** Whether the viewer has asked the system for less motion. */
-export function useReducedMotion(): boolean {
-  const [reduced, setReduced] = useState(false);
-  useEffect(() => {
-    void AccessibilityInfo.isReduceMotionEnabled().then(setReduced);
-    const subscription = AccessibilityInfo.addEventListener('reduceMotionChanged', setReduced);
-    return () => subscription?.remove();
-  }, []);
-  return reduced;
-}
+/** Whether the viewer has asked the system for less motion. One listener serves every caller. */
+export const useReducedMotion: () => boolean = create<boolean>((set) => {
+  const take = (reduced: boolean): void => set(reduced, true);
+  void AccessibilityInfo.isReduceMotionEnabled().then(take);
+  AccessibilityInfo.addEventListener('reduceMotionChanged', take);
+  return false;
+});

@@ -99,6 +99,6 @@ const styles = StyleSheet.create({
     backgroundColor: palette.panel,
   },
   reading: { flexDirection: 'row', alignItems: 'center' },
-  caption: { marginRight: 2 },
+  caption: { marginRight: 3 },
   raining: { paddingHorizontal: 3, borderRadius: space.xs, backgroundColor: palette.sky },
 });

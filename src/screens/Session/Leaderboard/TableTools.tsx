@@ -58,16 +58,11 @@ export const TableTools = memo(function TableTools({
     <View style={styles.bar}>
       {driver ? (
         <>
-          <Touch
-            testID="open-driver-detail"
-            aria-label={t('tools.details', { name: driver.fullName })}
-            onPress={() => onOpen('driver')}
-            style={styles.driver}
-          >
+          <Touch testID="open-driver-detail" onPress={() => onOpen('driver')} style={styles.driver}>
             <Words bold numberOfLines={1} style={styles.name}>
               {driver.fullName}
             </Words>
-            <Words tone="sky">{t('tools.laps')}</Words>
+            <Words tone="sky">{t('tools.details')}</Words>
             <Glyph name="chevron-forward" size={16} tone="sky" />
           </Touch>
           <View style={styles.spacer} />
