@@ -122,6 +122,7 @@ export class FeedDecoder {
         progress.readPhase();
         return field.readProgress();
       case 'SessionData':
+        if (!context.topics.has('SessionStatus')) progress.readPhase();
         progress.readPart();
         return field.readProgress();
       case 'LapCount':
@@ -131,6 +132,7 @@ export class FeedDecoder {
         return progress.readClock();
       case 'TimingData':
         if (delta.SessionPart !== undefined || delta.NoEntries !== undefined) progress.readPart();
+        progress.followLeader(delta);
         return field.readTiming(delta);
       case 'TimingAppData':
         return field.readTyres(delta);

@@ -3,8 +3,13 @@ import type { DecoderContext } from './DecoderContext';
 
 /** A lap's count, time and last sector come in separate messages, in any order, within this time. */
 const SETTLE_MS = 2000;
+/** How long a lap waits for a part that is still missing. Before 2022, the last sector could be seconds late. */
+const PATIENCE_MS = 10_000;
+/** Times that come sooner than this after a lap restate it. The quickest lap ever took 53 s. */
+const SHORTEST_LAP_MS = 45_000;
 
 interface EndingLap {
+  lap: number;
   offsetMs: number;
   timeMs: number | null;
   sectors: Triple<number | null>;
@@ -26,7 +31,7 @@ const fastest = (a: number | null, b: number | null): number | null =>
 export class LapLog {
   private readonly ending = new Map<string, EndingLap>();
   private readonly bestSectors = new Map<string, Triple<number | null>>();
-
+  private readonly lastEndMs = new Map<string, number>();
   private readonly lapOfTime = new Map<string, number>();
 
   constructor(private readonly context: DecoderContext) {}
@@ -46,7 +51,11 @@ export class LapLog {
     const lastSector = line.sectors[2].timeMs !== null && line.sectors[2].timeMs !== before.sectors[2].timeMs;
     if (!counted && !timed && !lastSector) return;
     const earlier = this.ending.get(line.driverNumber);
+    const sinceLapMs = context.now - (this.lastEndMs.get(line.driverNumber) ?? -Infinity);
+    if (!counted && !earlier && sinceLapMs < SHORTEST_LAP_MS) return;
     this.ending.set(line.driverNumber, {
+      // Races count the laps completed; other sessions count the laps begun.
+      lap: counted ? line.laps - (context.racing ? 0 : 1) : (earlier?.lap ?? line.laps),
       offsetMs: earlier?.offsetMs ?? context.now,
       timeMs: timed ? line.lastLap : (earlier?.timeMs ?? null),
       sectors: sectorTimes(line),
@@ -57,7 +66,8 @@ export class LapLog {
 
   settle(nowMs: number): void {
     for (const [driverNumber, lap] of this.ending) {
-      if (nowMs < lap.offsetMs + SETTLE_MS) continue;
+      const whole = lap.sectors[2] !== null && (lap.counted || lap.timeMs !== null);
+      if (nowMs < lap.offsetMs + (whole ? SETTLE_MS : PATIENCE_MS)) continue;
       this.ending.delete(driverNumber);
       const line = this.context.lines.get(driverNumber);
       // In a race, a time that comes without a new count is the cool-down lap, or a correction.
@@ -65,12 +75,11 @@ export class LapLog {
     }
   }
 
-  private write(line: TimingLine, { offsetMs, timeMs, sectors, pitted, counted }: EndingLap): void {
+  private write(line: TimingLine, { lap, offsetMs, timeMs, sectors, pitted }: EndingLap): void {
     const { context } = this;
     const { driverNumber, position, gapToLeader, qualiPart } = line;
-    // Races count the laps completed; other sessions count the laps begun.
-    const lap = counted && !context.racing ? line.laps - 1 : line.laps;
     if (lap < 1) return;
+    this.lastEndMs.set(driverNumber, offsetMs);
     // The feed does not repeat a time that equals the one before.
     const repeated = sectors.reduce<number>((sum, sector) => sum + (sector ?? NaN), 0) === line.lastLap;
     const time = timeMs ?? (repeated ? line.lastLap : null);

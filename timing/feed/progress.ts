@@ -1,6 +1,6 @@
 import { PHASES } from '../model/session';
 import type { DecoderContext } from './DecoderContext';
-import { duration, fields, instant, items, positive, truthy } from './values';
+import { duration, fields, instant, items, leadersLap, positive, truthy, type Fields } from './values';
 
 const TWENTY_CAR_ENTRIES = [20, 15, 10];
 
@@ -22,7 +22,10 @@ export class Progress {
 
   readPhase(): void {
     const { context } = this;
-    const phase = PHASES.find((known) => known === context.topic('SessionStatus').Status);
+    const status =
+      context.topic('SessionStatus').Status ??
+      items(context.topic('SessionData').StatusSeries).findLast((entry) => entry.SessionStatus)?.SessionStatus;
+    const phase = PHASES.find((known) => known === status);
     if (!phase) return;
     const moreToCome = this.allDay || (context.qualifying && (context.part ?? 1) < context.entries.length);
     if (context.started && context.finalised && phase !== 'Finalised' && phase !== 'Ends' && !moreToCome) {
@@ -65,6 +68,18 @@ export class Progress {
     context.lap = positive(count.CurrentLap) ?? context.lap ?? (context.started ? 1 : null);
     context.totalLaps = positive(count.TotalLaps) ?? context.totalLaps;
     if (context.lap !== null) context.record('lapCount', { lap: context.lap, totalLaps: context.totalLaps });
+  }
+
+  /** Counts laps by a change of the timing, for as long as the lap count is missing or reads 0. */
+  followLeader(delta: Fields): void {
+    const { context } = this;
+    if (!context.racing || !context.started || positive(context.topic('LapCount').CurrentLap)) return;
+    for (const { GapToLeader } of items(delta.Lines)) {
+      const lap = leadersLap(GapToLeader) ?? 0;
+      if (lap <= (context.lap ?? 0)) continue;
+      context.lap = lap;
+      this.readLapCount();
+    }
   }
 
   readPart(): void {

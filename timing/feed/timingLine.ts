@@ -1,6 +1,6 @@
 import { MINI_SECTOR, type Compound, type SectorTime, type TimeStatus, type TimingLine } from '../model/session';
 import type { DecoderContext } from './DecoderContext';
-import { duration, fields, gap, numeric, positive, type Fields } from './values';
+import { duration, fields, gap, leadersLap, numeric, positive, type Fields } from './values';
 
 const TOOK_THE_FLAG = 1024;
 const MAX_MINI_SECTORS = 40;
@@ -73,8 +73,7 @@ function gaps(raw: Fields, position: number, part: number | null, context: Decod
     return [gap(stats.TimeDiffToFastest), gap(stats.TimeDifftoPositionAhead ?? stats.TimeDiffToPositionAhead)];
   }
   if (position > 1) return [gap(raw.GapToLeader), gap(fields(raw.IntervalToPositionAhead).Value)];
-  const written = typeof raw.GapToLeader === 'string' ? /^LAP (\d+)$/.exec(raw.GapToLeader)?.[1] : undefined;
-  const lap = positive(written) ?? (context.phase === 'Inactive' && !context.started ? null : context.lap);
+  const lap = leadersLap(raw.GapToLeader) ?? (context.phase === 'Inactive' && !context.started ? null : context.lap);
   const count = lap === null ? '' : `LAP ${lap}`;
   return [count, count];
 }

@@ -82,3 +82,36 @@ it('a session ends where the next series begins, and keeps what came with its la
   const { timeline, manifest } = timelineOf(streams);
   expect([manifest.durationMs, timeline.at(Infinity).messages.map(({ text }) => text)]).toEqual([110_000, ['OURS']]);
 });
+
+it('a last sector that comes late, or comes again, belongs to its lap and costs the next one nothing', () => {
+  const sectors = (...times: string[]) => ({ Sectors: times.map((Value) => ({ Value })) });
+  const { laps } = scripted('Practice 2', [
+    timing(20, 1, { NumberOfLaps: 1 }),
+    timing(100, 1, { NumberOfLaps: 2, LastLapTime: { Value: '1:30.000' } }),
+    timing(102.5, 1, sectors('30.000', '30.000', '30.000')),
+    timing(129, 1, sectors('29.000', '', '')),
+    timing(129.1, 1, sectors('30.000', '30.000', '30.000')),
+    timing(129.2, 1, sectors('29.000', '', '')),
+    timing(187, 1, { NumberOfLaps: 3, LastLapTime: { Value: '1:27.000' }, ...sectors('29.000', '29.000', '29.000') }),
+  ]).at();
+  expect(laps.map(({ lap, timeMs, sectors }) => [lap, timeMs, sectors[2]])).toEqual([
+    [1, 90_000, 30_000],
+    [2, 87_000, 29_000],
+  ]);
+});
+
+it("a race without a lap count goes by its leader's", () => {
+  const session = scripted('Race', [timing(100, 1, { GapToLeader: 'LAP 2' }), timing(190, 1, { GapToLeader: '' })]);
+  expect([session.at(50).clock.lap, session.at().clock.lap]).toEqual([1, 2]);
+  expect(findLandmarks(session.manifest.journal).finalLapMs).toBe(100_000);
+});
+
+it('a session without its status starts when its list of statuses says', () => {
+  const streams = scriptedStreams('Race', [
+    [40, 'SessionData', { StatusSeries: [{ SessionStatus: 'Started' }] }],
+    [50, 'SessionData', { StatusSeries: { 1: { TrackStatus: 'Yellow' } } }],
+    [90, 'SessionData', { StatusSeries: { 2: { SessionStatus: 'Finished' } } }],
+  ]);
+  const { manifest } = timelineOf({ ...streams, SessionStatus: '' });
+  expect(findLandmarks(manifest.journal)).toMatchObject({ startMs: 40_000, finishMs: 90_000 });
+});

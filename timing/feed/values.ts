@@ -46,6 +46,9 @@ export function instant(value: unknown): number | null {
 
 export const isoTime = (utcMs: number): string => new Date(utcMs).toISOString();
 
+/** The leader's gap names the lap that the race is on. */
+export const leadersLap = (value: unknown): number | null => positive(/^LAP (\d+)$/.exec(text(value))?.[1]);
+
 /** `+s.sss`, `+n LAP(S)` or empty, whichever way the feed spells a gap. */
 export function gap(value: unknown): string {
   const written = text(value);
