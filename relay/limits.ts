@@ -25,7 +25,7 @@ export const LIMITS = {
   upstreamAttempts: 3,
   preparingAtOnce: 2,
   waitingToPrepare: 64,
-  /** How often a session with a missing topic is checked against the archive, and how long a viewer waits for that. */
+  /** How often a session with a missing topic is checked against the archive, and how long a recent one's viewer waits. */
   recheckMs: 60_000,
   recheckPatienceMs: 2000,
   /** For each of the three threads that prepare a session. */

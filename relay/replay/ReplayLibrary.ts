@@ -14,6 +14,11 @@ import { PreparedSession } from './PreparedSession';
 import { titleOf, type Preparer } from './Preparer';
 
 const IN_MEMORY_BYTES = 96 * MB;
+/** The sport is still adding files for this long after a session. */
+const UNSETTLED_MS = 48 * 3_600_000;
+
+const wasSettled = ({ head }: PreparedSession): boolean =>
+  head.provenance.preparedAt > Date.parse(head.header.end) + UNSETTLED_MS;
 
 interface Dependencies {
   sources: Sources;
@@ -64,6 +69,8 @@ export class ReplayLibrary implements Replays {
       });
     if (inFolder) return renewed;
     this.checkedAt.set(held, Date.now());
+    // Nearly every session lacks some topic for good, so nobody waits to hear that an old one still does.
+    if (wasSettled(held)) return held;
     return Promise.race([renewed, setTimeout(limits.recheckPatienceMs, held, { ref: false })]);
   }
 

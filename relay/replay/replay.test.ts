@@ -152,6 +152,8 @@ describe("a host's session", () => {
   });
 
   it('gains a topic that is published late, and keeps one that is taken down', async () => {
+    vi.setSystemTime('2026-05-03T15:00:00Z');
+    onTestFinished(() => void vi.useRealTimers());
     const { upstream, save, remove } = await openHost(false);
     remove('WeatherData.jsonStream');
     save('PitStopSeries.jsonStream', '\uFEFF\r\n');
@@ -165,6 +167,17 @@ describe("a host's session", () => {
     remove('Position.z.jsonStream');
     save('LapSeries.jsonStream', '00:00:00.000{}');
     expect(await topics()).toContain('positions');
+  });
+
+  it('opens without waiting for the host once it is days old, and still gains a late topic', async () => {
+    const { upstream, save, remove } = await openHost(false);
+    remove('WeatherData.jsonStream');
+    const relay = await open({ upstream, limits: { recheckMs: 0, recheckPatienceMs: 60_000 } });
+    const topics = async () => (await json(relay, 'replay')).topics;
+    await topics();
+    save('WeatherData.jsonStream', SMALL_RACE.WeatherData!);
+    expect(await topics()).not.toContain('weather');
+    await expect.poll(topics, { timeout: 30_000 }).toContain('weather');
   });
 
   it('is not kept when a download fails, and opens at the next try', async () => {
