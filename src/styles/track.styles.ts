@@ -5,7 +5,7 @@ import { space, TOUCH_TARGET, type Tone } from './tokens';
 const HEADER = { width: 270, height: 46 };
 const MODES_WIDTH = 96;
 const BUTTONS_WIDTH = 3 * TOUCH_TARGET;
-const NOTES = { width: 130, height: 26 };
+const NOTE = { width: 190, height: 24 };
 
 export const neutralisedTone: Record<NonNullable<RoadFlags['neutralised']>, Tone> = {
   safetyCar: 'safetyCar',
@@ -22,7 +22,7 @@ export const centredOnOrigin = (width: number, height: number): ViewStyle => ({
 });
 
 /** Where the styles below put the controls, for the road and the cars' codes to stay clear of. */
-export function controlBoxes({ width, height }: Size): Box[] {
+export function controlBoxes({ width, height }: Size, noteLines: number): Box[] {
   const box = (left: number, top: number, size: Size): Box => ({
     ...size,
     x: left + size.width / 2,
@@ -31,7 +31,7 @@ export function controlBoxes({ width, height }: Size): Box[] {
   return [
     box(space.sm, space.sm, HEADER),
     box(width - space.sm - MODES_WIDTH, space.sm, { width: MODES_WIDTH, height: TOUCH_TARGET }),
-    box(0, height - NOTES.height, NOTES),
+    box(0, height - noteLines * NOTE.height, { width: NOTE.width, height: noteLines * NOTE.height }),
     box(width - BUTTONS_WIDTH, height - TOUCH_TARGET, { width: BUTTONS_WIDTH, height: TOUCH_TARGET }),
   ];
 }

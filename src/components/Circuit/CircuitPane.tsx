@@ -37,8 +37,8 @@ export function CircuitPane({ circuit }: { circuit: Circuit }): ReactElement {
   const stripHeight = wantsHeights ? stripRoom : 0;
   const stage = useMemo(() => {
     const size = { width, height: height - stripHeight };
-    return { size, covered: controlBoxes(size) };
-  }, [width, height, stripHeight]);
+    return { size, covered: controlBoxes(size, circuit.estimated ? 2 : 1) };
+  }, [width, height, stripHeight, circuit.estimated]);
   const shown = relief.failed ? '2D' : mode;
   const scene = { circuit, traffic, flags };
 

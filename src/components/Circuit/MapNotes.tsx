@@ -3,7 +3,6 @@ import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 import { useSessionFrame, useSessionSource } from '../../hooks/useSessionFrame';
 import { palette, radii, space, type Tone } from '../../styles/tokens';
-import { neutralisedTone } from '../../styles/track.styles';
 import type { CircuitViewProps } from '../../types/map';
 import { reliefExaggeration } from '../../utils/map/relief';
 import { Words } from '../Words';
@@ -22,8 +21,8 @@ function Note({ text, fill, testID }: { text: string; fill?: Tone; testID: strin
   );
 }
 
-/** Says in words what the map shows in colour, and what it cannot show. */
-export function MapNotes({ circuit, traffic, flags: { neutralised, yellows }, view }: Props): ReactElement {
+/** Says which sectors are yellow, and what the map cannot show. The flag bar names a flag over the whole lap. */
+export function MapNotes({ circuit, traffic, flags: { yellows }, view }: Props): ReactElement {
   const { t } = useTranslation(['track', 'common']);
   const published = useSessionSource().topics.includes('positions');
   const running = traffic.cars.filter(({ garage, out }) => garage === null && !out);
@@ -38,7 +37,6 @@ export function MapNotes({ circuit, traffic, flags: { neutralised, yellows }, vi
   };
   return (
     <View role="status" style={styles.notes}>
-      {neutralised && <Note testID="map-flag" fill={neutralisedTone[neutralised]} text={t(`flags.${neutralised}`)} />}
       {sectorsUnder(true)}
       {sectorsUnder(false)}
       {!published && (

@@ -6,7 +6,7 @@ const RACE_WIDTHS = {
   interval: 59,
   lastLap: 70,
   bestLap: 70,
-  bestLapNumber: 27,
+  bestLapNumber: 32,
   sector1: 51,
   sector2: 51,
   sector3: 51,
@@ -15,7 +15,7 @@ const RACE_WIDTHS = {
   part3: 70,
   tyre: 38,
   stops: 22,
-  laps: 27,
+  laps: 32,
 };
 export type Column = keyof typeof RACE_WIDTHS;
 
