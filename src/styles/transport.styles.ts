@@ -18,7 +18,7 @@ export const transport = StyleSheet.create({
   },
   skip: { borderRadius: TOUCH_TARGET / 2, alignItems: 'center', justifyContent: 'center' },
 
-  scrubber: { flex: 1, height: HEIGHT, justifyContent: 'center' },
+  scrubber: { flex: 1, height: HEIGHT, marginRight: space.sm, justifyContent: 'center' },
   slider: { height: TOUCH_TARGET },
   track: { ...overTrack, top: HEIGHT / 2 - 2, height: 4, borderRadius: 2, backgroundColor: palette.rule },
   played: { height: '100%', borderRadius: 2, backgroundColor: palette.sky },

@@ -31,7 +31,9 @@ interface Viewer {
 export function listJumps(landmarks: Landmarks, { type, live, driverNumber, stopsUntilMs }: Viewer): Jump[] {
   const { startMs, finalLapMs, finishMs, parts, pitStops } = landmarks;
   const jumps: Jump[] = [{ kind: 'start', toMs: 0 }];
-  if (startMs !== null) jumps.push({ kind: isRacing(type) ? 'lights-out' : 'green-light', toMs: openingMs(landmarks) });
+  const joinedLate = live && startMs === 0;
+  if (startMs !== null && !joinedLate)
+    jumps.push({ kind: isRacing(type) ? 'lights-out' : 'green-light', toMs: openingMs(landmarks) });
   // While a race is running, its latest lap is not its last.
   if (isRacing(type) && finalLapMs !== null && (!live || finishMs !== null))
     jumps.push({ kind: 'final-lap', toMs: finalLapMs });

@@ -9,7 +9,7 @@ import { playhead } from '../../services/playhead';
 import { track } from '../../styles/track.styles';
 import type { CircuitViewProps, Lens } from '../../types/map';
 import { placeCornerBadges } from '../../utils/map/cornerBadges';
-import { fitCircuit, toScreen } from '../../utils/map/fitCircuit';
+import { steadyFitter, toScreen } from '../../utils/map/fitCircuit';
 import { dragged, WHOLE_MAP, zoomed } from '../../utils/map/viewport';
 import { CarLayer, useCarPainter } from './CarLayer';
 import { FlatRoad } from './FlatRoad';
@@ -26,7 +26,8 @@ export function CircuitFlat({ circuit, stage, traffic, flags }: CircuitViewProps
   const { zoom } = viewport;
   const [panX, panY] = [viewport.x * size.width, viewport.y * size.height];
 
-  const whole = useMemo(() => fitCircuit(circuit, stage), [circuit, stage]);
+  const fitTo = useMemo(() => steadyFitter(circuit), [circuit]);
+  const whole = useMemo(() => fitTo(stage), [fitTo, stage]);
   const road = useMemo(() => {
     const fit = { ...whole, scale: whole.scale * zoom, x: whole.x * zoom, y: whole.y * zoom };
     const width = clamp(7 + 14 * METRE * fit.scale, 9, 30);

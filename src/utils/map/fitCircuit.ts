@@ -14,6 +14,8 @@ export const MAP_MARGIN = 26;
 const TURNS = [90, -15, 15, -30, 30, -45, 45, -60, 60, -75, 75];
 /** Fans know a circuit one way up, so another way must draw it this much larger. */
 const WORTH_TURNING = 1.15;
+const WORTH_TURNING_ON_SCREEN = 1.35;
+const OUTLINE_POINTS = 100;
 const SHRINKS = Array.from({ length: 25 }, (_, step) => 0.97 ** step);
 const NUDGES = [0, 0.5, -0.5, 1, -1];
 
@@ -24,7 +26,7 @@ export function toScreen({ rotation, scale, x, y }: MapFit, point: FlatPoint): F
 
 /** The largest drawing of the circuit that stays in the pane and out from under its controls. */
 export function fitCircuit(layout: CircuitLayout, stage: Stage): MapFit {
-  const outline = thinned(layout.points, 100);
+  const outline = thinned(layout.points, OUTLINE_POINTS);
   let best = fitAtRotation(outline, layout.rotation, stage, 0);
   let toBeat = best.scale * WORTH_TURNING;
   for (const turn of TURNS) {
@@ -32,6 +34,16 @@ export function fitCircuit(layout: CircuitLayout, stage: Stage): MapFit {
     if (fit.scale > toBeat) [best, toBeat] = [fit, fit.scale * 1.02];
   }
   return best;
+}
+
+/** Fits one circuit to a changing pane. Once on screen, the drawing keeps its angle through small changes. */
+export function steadyFitter(layout: CircuitLayout): (stage: Stage) => MapFit {
+  let shown: MapFit | undefined;
+  return (stage) => {
+    const fresh = fitCircuit(layout, stage);
+    const kept = shown && fitAtRotation(thinned(layout.points, OUTLINE_POINTS), shown.rotation, stage, 0);
+    return (shown = kept && kept.scale * WORTH_TURNING_ON_SCREEN > fresh.scale ? kept : fresh);
+  };
 }
 
 /** Shrinks the drawing until it is clear of the controls, or no larger than `toBeat`. */

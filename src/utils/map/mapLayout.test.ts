@@ -8,7 +8,7 @@ import { PEANUT, simulateLaps, sourceOf } from '../../../timing/circuit/testing/
 import { hasSharedData } from '../../../timing/testing/sharedData';
 import { contains, isWithin } from './boxes';
 import { BADGE_RADIUS, placeCornerBadges } from './cornerBadges';
-import { fitCircuit, MAP_MARGIN, toScreen } from './fitCircuit';
+import { fitCircuit, MAP_MARGIN, steadyFitter, toScreen } from './fitCircuit';
 import { mapCarsOf } from './mapCars';
 import { TAG, TagPlacer } from './TagPlacer';
 import { dragged, WHOLE_MAP, zoomed } from './viewport';
@@ -34,6 +34,17 @@ it('fills a pane of any shape, clear of its controls', async () => {
     expect(Math.max(x.size / width, y.size / height)).toBeGreaterThan(0.62);
   });
   fc.assert(fills, { seed: 4, numRuns: 25 });
+});
+
+it('keeps its angle when the pane changes a little, and turns for another shape', async () => {
+  const circuit = await circuitOf(PEANUT, 9999);
+  const angleAt = (height: number) => fitCircuit(circuit, stageOf(390, height)).rotation;
+  const heights = Array.from({ length: 30 }, (_, step) => 280 + 20 * step);
+  const height = heights.find((height) => angleAt(height) !== angleAt(height + 20))!;
+  const fitTo = steadyFitter(circuit);
+  const angles = [height, height + 20, 1400].map((height) => fitTo(stageOf(390, height)).rotation);
+  expect(angles[1]).toBe(angles[0]);
+  expect(angles[2]).not.toBe(angles[0]);
 });
 
 describe.skipIf(!hasSharedData)('on a phone', () => {
