@@ -22,6 +22,8 @@ const project = (platform) => ({
   cacheDirectory: '<rootDir>/.cache/jest',
   resolver: 'react-native-reanimated/jest/resolver',
   setupFiles: ['<rootDir>/src/testing/nativeMocks.ts'],
+  // The presets leave out .mjs, which is what d3 ships.
+  transform: { '\\.mjs$': 'babel-jest' },
   transformIgnorePatterns: [
     `/node_modules/(?!(${untranspiled.join('|')}))`,
     '/node_modules/react-native-reanimated/plugin/',

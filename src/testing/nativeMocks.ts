@@ -4,8 +4,10 @@ jest.mock('react-native-gesture-handler/lib/module/handlers/gestures/installUIRu
 }));
 jest.mock('@gorhom/bottom-sheet', () => ({ __esModule: true, ...require('@gorhom/bottom-sheet/mock') }));
 jest.mock('expo-audio', () => ({
-  useAudioPlayer: () => ({ play: jest.fn(), pause: jest.fn(), replace: jest.fn() }),
-  useAudioPlayerStatus: () => ({ currentTime: 0 }),
+  setAudioModeAsync: async () => {},
+  createAudioPlayer: jest.fn(() =>
+    Object.assign(new (require('expo').EventEmitter)(), { play: jest.fn(), pause: jest.fn(), release: jest.fn() }),
+  ),
 }));
 jest.mock('react-native-webview', () => ({ WebView: require('react-native').View }));
 jest.mock('react-native-safe-area-context', () => require('react-native-safe-area-context/jest/mock').default);
