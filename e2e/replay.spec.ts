@@ -118,6 +118,8 @@ test("the scrubber marks the Safety Car, and a chip jumps to 5 s before the driv
   await expect(hamilton.getByTestId('pit')).toHaveText('');
   await page.getByTestId('skip-forward').click();
   await expect(hamilton.getByTestId('pit')).toHaveText('PIT 5.0');
+  await page.getByTestId('jump-start').click();
+  await expect(page.getByTestId('page-leaderboard')).toContainText('No timing yet');
 });
 
 test('playback waits for a late chunk, visibly, and then goes on', async ({ page }) => {

@@ -5,6 +5,7 @@ import { trackConditionOf, type TrackCondition } from '../../../timing/leaderboa
 import { timeToBeat } from '../../../timing/leaderboard/timedLaps';
 import { isRacing } from '../../../timing/model/calendar';
 import { safetyCarComingIn } from '../../../timing/raceControl/trackFlags';
+import type { SessionPhase } from '../../../timing/model/session';
 import { useSessionFrame, useSessionSource } from '../../hooks/useSessionFrame';
 import { partName } from '../../screens/Session/Leaderboard/partName';
 import { palette, radii, space, type Tone } from '../../styles/tokens';
@@ -68,10 +69,12 @@ function Progress(): ReactElement | null {
   ) : null;
 }
 
+const LAPS_COUNT: readonly SessionPhase[] = ['Started', 'Aborted', 'Finished'];
+
 function TimeToBeat(): ReactElement | null {
   const { t } = useTranslation('leaderboard');
   const timeMs = useSessionFrame((state) =>
-    state.qualifying && state.phase !== 'Inactive' ? timeToBeat(state) : null,
+    state.qualifying && LAPS_COUNT.includes(state.phase) ? timeToBeat(state) : null,
   );
   return timeMs === null ? null : (
     <View accessible style={styles.toBeat}>

@@ -1,6 +1,9 @@
 import { useCallback, useState, type ReactElement } from 'react';
+import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
+import { NoticePanel } from '../../components/NoticePanel';
 import { TopicGate } from '../../components/TopicGate';
+import { useSessionFrame } from '../../hooks/useSessionFrame';
 import { useSize } from '../../hooks/useSize';
 import { setPreferences, usePreferencesStore } from '../../store/usePreferencesStore';
 import { frame } from '../../styles/frame.styles';
@@ -12,6 +15,8 @@ import { TableTools, TOOLS_HEIGHT } from './Leaderboard/TableTools';
 import { TimingTable, useTableLayout } from './Leaderboard/TimingTable';
 
 function Leaderboard({ width, height }: Size): ReactElement {
+  const { t } = useTranslation('leaderboard');
+  const empty = useSessionFrame(({ lines }) => lines.length === 0);
   const selected = usePreferencesStore(({ selectedDriver }) => selectedDriver);
   const [view, setView] = useState<'table' | 'driver' | 'championship'>('table');
   const [countFromDriver, setCountFromDriver] = useState(false);
@@ -22,6 +27,7 @@ function Leaderboard({ width, height }: Size): ReactElement {
     else setPreferences({ selectedDriver });
   }, []);
 
+  if (empty) return <NoticePanel icon="hourglass-outline" title={t('empty.title')} message={t('empty.advice')} />;
   if (view !== 'table') {
     const driverNumber = view === 'driver' ? selected : null;
     return (
