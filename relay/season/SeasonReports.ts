@@ -1,7 +1,8 @@
 import { isoTime } from '../../timing/feed/values';
-import { isRacing, isTesting } from '../../timing/model/calendar';
+import { findMeeting, isRacing, isTesting } from '../../timing/model/calendar';
 import type { Meeting, Season, SeasonId, Session, SessionType } from '../../timing/model/calendar';
 import { Failure } from '../../timing/model/failure';
+import { calledOff } from '../../timing/results/calledOff';
 import { classificationOf } from '../../timing/results/classification';
 import type { Classification, StandingsReport } from '../../timing/results/model';
 import { reckonSeason, type Reckoning, type ScoringSession } from '../../timing/results/reckon';
@@ -29,11 +30,12 @@ interface Survey extends Progress, Reckoning {
 const bodyOf = (failure: Failure | null): Season['failure'] =>
   failure && { code: failure.code, message: failure.message };
 
-function withStatuses({ meetings, broadcast, fromStart }: Listing): Meeting[] {
-  const rounds = meetings.filter(({ name }) => fromStart && !isTesting(name));
+function withStatuses({ meetings, broadcast, fromStart }: Listing, cancelledKeys: number[] = []): Meeting[] {
+  const rounds = meetings.filter(({ key, name }) => fromStart && !isTesting(name) && !cancelledKeys.includes(key));
   return meetings.map((meeting) => ({
     ...meeting,
     round: rounds.indexOf(meeting) + 1 || null,
+    cancelled: cancelledKeys.includes(meeting.key),
     sessions: meeting.sessions.map((session) => ({
       ...session,
       status: sessionStatus(session, broadcast, Date.now()),
@@ -116,15 +118,19 @@ export class SeasonReports {
   private async survey(season: SeasonId, asker: Asker): Promise<Survey> {
     const listing = await this.catalogue.list(season, asker);
     if (listing.failure && listing.meetings.length === 0) throw listing.failure;
-    const meetings = withStatuses(listing);
-    const scoring = meetings.flatMap(({ round, sessions }) =>
-      sessions.filter(({ type }) => isRacing(type)).map((session) => ({ session, round })),
-    );
-    const past = scoring.filter(({ session }) => session.status !== 'upcoming' && session.status !== 'live');
+    const scoring = withStatuses(listing).flatMap(({ sessions }) => sessions.filter(({ type }) => isRacing(type)));
+    const past = scoring.filter(({ status }) => status !== 'upcoming' && status !== 'live');
     const next = { ...asker, heldOnly: listing.archiveShut };
-    const recalled = await Promise.all(past.map(({ session }) => this.records.of(listing.source, session, next)));
-    const run = past.map((entry, at) => ({ ...entry, record: recalled[at]?.value ?? null }));
-    const toRun = scoring.filter((entry) => !past.includes(entry)).map(({ session }) => session.type);
+    const recalled = await Promise.all(past.map((session) => this.records.of(listing.source, session, next)));
+    const read = past.map((session, at) => ({ session, record: recalled[at]?.value ?? null }));
+
+    const neverRun = calledOff(read);
+    const cancelledKeys = neverRun.flatMap(({ type, meetingKey }) => (type === 'race' ? meetingKey : []));
+    const meetings = withStatuses(listing, cancelledKeys);
+    const run = read
+      .filter(({ session }) => !neverRun.includes(session))
+      .map((entry) => ({ ...entry, round: findMeeting(meetings, entry.session.meetingKey)?.round ?? null }));
+    const toRun = scoring.filter((session) => !past.includes(session)).map(({ type }) => type);
     const restKnown = listing.toEnd && !meetings.some(mayScoreMore);
     const { year, fromStart } = listing;
     const reckoning = reckonSeason({ year, run, fromStart, toRun: restKnown ? toRun : null });

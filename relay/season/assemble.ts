@@ -1,10 +1,12 @@
 import { isTesting, meetingKeyByDate, type Meeting, type SessionHeader } from '../../timing/model/calendar';
 import { announcedRaces } from './announcedRaces';
 import { addDays, DAY_MS, dayOf, localDayOf, MINUTE_MS } from './dates';
-import type { Venue } from './venues';
+import { UNKNOWN_CIRCUIT, type Venue } from './venues';
 
 /** A meeting before statuses and results are added. Only archived sessions have an `archivePath`. */
-export type ListedMeeting = Omit<Meeting, 'sessions' | 'round' | 'podium'> & { sessions: SessionHeader[] };
+export type ListedMeeting = Omit<Meeting, 'sessions' | 'round' | 'cancelled' | 'podium'> & {
+  sessions: SessionHeader[];
+};
 
 /** Two times this close are one session: nothing else runs within half an hour. */
 const SAME_SESSION_MS = 30 * MINUTE_MS;
@@ -54,12 +56,19 @@ function place(meetings: ListedMeeting[], session: SessionHeader, joinByDate: bo
   if (!isListed) addSession(meeting, session);
 }
 
+function moveTo(meeting: ListedMeeting, venue: Venue): void {
+  const sessions = meeting.sessions.map((session) => ({ ...session, ...venue }));
+  Object.assign(meeting, openMeeting(meeting.key, venue, meeting.startDate, meeting.endDate), { sessions });
+}
+
+/** Adds the weekends that nothing else lists, and names those that a calendar titles in words unknown to us. */
 function addAnnounced(meetings: ListedMeeting[], year: number, nowMs: number): void {
   const archived = meetings.filter(({ sessions }) => sessions.some(({ archivePath }) => archivePath !== null));
   for (const { raceDay, venue } of announcedRaces(year)) {
     const firstDay = addDays(raceDay, -2);
     const listed = meetings.find((meeting) => sameWeekend(meeting, firstDay) && !isTesting(meeting.name));
     if (listed) {
+      if (listed.circuitKey === UNKNOWN_CIRCUIT) moveTo(listed, venue);
       if (!listed.sessions.some(({ type }) => type === 'race') && listed.endDate < raceDay) listed.endDate = raceDay;
       continue;
     }

@@ -20,6 +20,8 @@ describe('reading a calendar', () => {
     ['FORMULA 1 GRAN PREMIO DE LA CIUDAD DE MÉXICO 2027 - Sprint Race', 'Mexico City Grand Prix, Sprint'],
     ['FORMULA 1 PRE-SEASON TESTING BAHRAIN 2027 - Day 2', 'Pre-Season Testing, Day 2'],
     ['F1: FP3 (Australian Grand Prix)', 'Australian Grand Prix, Practice 3'],
+    ['F1 : Essais libres 2 (Grand Prix de Monaco)', 'Monaco Grand Prix, Practice 2'],
+    ['Formule 1 Grand Prix du Canada - Qualifications sprint ⏱', 'Canadian Grand Prix, Sprint Qualifying'],
     ['F1: Grand Prix (Thai Grand Prix)', 'Thai Grand Prix, Race'],
   ])('understands "%s"', (summary, expected) => {
     expect(read(`DTSTART:20270702T113000Z|SUMMARY:${summary}`)).toEqual([`${expected}, 07-02T11:30`]);
@@ -45,6 +47,7 @@ describe('reading a calendar', () => {
       'Formula 2 Bahrain Grand Prix - Race',
       'F1 Miami Grand Prix (TBC) - Race',
       'F1 quiz',
+      'F1 Miami Grand Prix - Qualifying highlights',
     ];
     expect(
       read(
@@ -62,6 +65,7 @@ describe('reading a calendar', () => {
     ['line feeds', (text: string) => text.replaceAll('\r', '')],
     ['carriage returns', (text: string) => text.replaceAll('\n', '')],
     ['blank lines and trailing spaces', (text: string) => `\n${text.replace(/\r\n(?! )/g, ' \t\r\n\r\n')}`],
+    ['spaces before each fold', (text: string) => text.replaceAll('\r\n', '  \r\n')],
     ['lower case', (text: string) => text.replace(/^[A-Z]+:(V[A-Z]+)?/gm, (name) => name.toLowerCase())],
   ])('reads a file saved with %s', async (_, resave) => {
     const sessions = await openCalendar(saved(resave(icalendar(RACE))), logged());
@@ -90,6 +94,14 @@ describe('--calendar', () => {
     expect(meetings[0].sessions).toMatchObject([
       { type: 'race', start: '2027-03-14T15:00:00.000Z', status: 'upcoming' },
     ]);
+  });
+
+  it('names a weekend by its announced date when its title is unknown', async () => {
+    setToday('2027-01-07');
+    const calendar = saved(icalendar('DTSTART:20270418T070000Z|SUMMARY:F1 : Course (Grand Prix de Chine)'));
+    const { meetings } = await (await seasonRelay(archiveOf({}), { calendar }))(2027);
+    expect(meetings).toHaveLength(24);
+    expect(meetings[4]).toMatchObject({ name: 'Chinese Grand Prix', sessions: [{ type: 'race', circuitKey: 49 }] });
   });
 
   it.each([

@@ -4,20 +4,20 @@ import { isoTime } from '../../timing/feed/values';
 import { isTesting, meetingKeyByDate, type SessionHeader } from '../../timing/model/calendar';
 import { messageOf } from '../runtime/log';
 import { plannedEnd, sessionKeyByStart } from './dates';
-import { venueByTitle } from './venues';
+import { UNKNOWN_CIRCUIT, venueByTitle } from './venues';
 
 const OUR_SPORT = /formul[ae] ?(1|one)\b|\bF1\b|grand prix/i;
 const OTHER_SERIES = /formul[ae] ?[2-4e]\b|\bF[2-4]\b|academy|moto ?(gp|[23])|supercup|indycar/i;
 const MAX_SUMMARY_LENGTH = 300;
 
-/** In the order in which they are tried, with the name that the archive uses. */
+/** English and French, with the name that the archive uses. Spaces are left out, as a folded line can gain one. */
 const SESSION_NAMES: [RegExp, string][] = [
-  [/^(?:free practice|practice|fp) ?([1-3])$/i, 'Practice $1'],
-  [/^sprint (?:qualif\w+|shootout)$/i, 'Sprint Qualifying'],
-  [/^sprint(?: race)?$/i, 'Sprint'],
-  [/^qualif\w+$/i, 'Qualifying'],
-  [/^(?:race|grand prix)$/i, 'Race'],
-  [/^day ([1-9])$/i, 'Day $1'],
+  [/^(?:(?:free)?practice|fp|essaislibres|el)([1-3])$/i, 'Practice $1'],
+  [/^(?:sprint(?:qualif\w+|shootout)|qualif\w+sprint)$/i, 'Sprint Qualifying'],
+  [/^(?:course)?sprint(?:race)?$/i, 'Sprint'],
+  [/^qualif(?:ying|ications?)$/i, 'Qualifying'],
+  [/^(?:race|course|grandprix)$/i, 'Race'],
+  [/^(?:day|jour)([1-9])$/i, 'Day $1'],
 ];
 
 /** `FORMULA 1 … GRAND PRIX 2027 - Race`, as the sport writes it, and `F1: Race (… Grand Prix)`, as fans' sites do. */
@@ -47,12 +47,13 @@ function sessionOf(event: ICAL.Component): SessionHeader | null {
   if (!OUR_SPORT.test(summary) || OTHER_SERIES.test(summary) || /^cancelled$/i.test(read('status'))) return null;
   if (UNCONFIRMED.test(summary)) return null;
   const { title = '', kind = '' } = SUMMARY_FORMS.map((form) => form.exec(summary)).find(Boolean)?.groups ?? {};
-  const known = SESSION_NAMES.find(([pattern]) => pattern.test(kind));
+  const letters = kind.replace(/\W/g, '');
+  const known = SESSION_NAMES.find(([pattern]) => pattern.test(letters));
   const start = known && instantOf(event, 'dtstart');
   if (!start) return null;
 
   const year = Number(start.slice(0, 4));
-  const name = kind.replace(...known);
+  const name = letters.replace(...known);
   const type = sessionTypeOf(name, year);
   const country = read('location');
   const testing = isTesting(title);
@@ -61,7 +62,7 @@ function sessionOf(event: ICAL.Component): SessionHeader | null {
   return {
     key: sessionKeyByStart(start),
     meetingKey: meetingKeyByDate(start.slice(0, 10)),
-    ...(venue ?? { meetingName, country, circuitKey: 0, circuitName: '' }),
+    ...(venue ?? { meetingName, country, circuitKey: UNKNOWN_CIRCUIT, circuitName: '' }),
     type,
     name,
     start,

@@ -1,7 +1,13 @@
 import { describe, expect, it, vi } from 'vitest';
 import { seasonSchema } from '../../timing/model/calendar';
 import { Failure, type FailureCode } from '../../timing/model/failure';
-import { LONG_SEASON, madeUpSeason, NO_FIGURES, UNPUBLISHED } from '../../timing/results/testing/madeUpSeason';
+import {
+  LONG_SEASON,
+  madeUpSeason,
+  NO_FIGURES,
+  UNPUBLISHED,
+  type RaceScript,
+} from '../../timing/results/testing/madeUpSeason';
 import { readSeasonIndex } from './seasonIndex';
 import type { Broadcast } from './sessionStatus';
 import { archiveOf, icalendar, saved, scratchFolder, seasonRelay, setToday } from './testing/seasonRelay';
@@ -96,6 +102,31 @@ describe('a season with gaps', () => {
     const { complete, missing, drivers } = await get('2025/standings');
     expect([complete, missing.map(({ key }) => key)]).toEqual([false, [2, 3]]);
     expect(drivers[0]).toMatchObject({ points: 25, afterMeetingKey: 101, title: null });
+  });
+
+  it.each([
+    ['in the index', 1, false],
+    ['at the start of the season', 0, false],
+    ['only in the owner’s calendar', 1, true],
+  ])('counts a cancelled race as no round and no gap, when it is listed %s', async (_, at, inCalendar) => {
+    setToday('2025-03-20');
+    const scripts: RaceScript[] = [{ disqualified: 'MAR' }, {}];
+    scripts.splice(at, 0, { ...UNPUBLISHED, scale: [] });
+    const files = madeUpSeason(2025, scripts);
+    if (inCalendar) files['2025/Index.json'].Meetings.splice(at, 1);
+    const calendar = saved(icalendar('DTSTART:20250308T150000Z|SUMMARY:F1 Saudi Arabian Grand Prix - Race'));
+    const get = await seasonRelay(archiveOf(files), { calendar });
+    const [{ meetings }, { complete, missing, history }] = [await get(2025), await get('2025/standings')];
+    expect(meetings.splice(at, 1)).toMatchObject([{ cancelled: true, round: null, podium: null }]);
+    expect(meetings).toMatchObject([{ round: 1, cancelled: false, podium: { settled: true } }, { round: 2 }]);
+    expect(podiums({ meetings })[0]).toBe('QUI DAH YUM');
+    expect([complete, missing, history.stages.at(-1).everyRaceKnown]).toEqual([true, [], true]);
+  });
+
+  it('never takes an unpublished race for a cancelled one', async () => {
+    const scripts = [UNPUBLISHED, {}, { ...UNPUBLISHED, scale: [3, 2, 1] }, {}, UNPUBLISHED];
+    const { meetings } = await (await seasonRelay(archiveOf(madeUpSeason(2025, scripts))))(2025);
+    expect(meetings.map(({ round }) => round)).toEqual([1, 2, 3, 4, 5]);
   });
 
   it('drops an index’s placeholders, and refuses one with no list', async () => {

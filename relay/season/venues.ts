@@ -34,6 +34,8 @@ const VENUES = {
   'United States': ['United States', 9, 'Austin', /united states/i],
 } satisfies Record<string, [country: string, circuitKey: number, circuitName: string, title: RegExp]>;
 
+export const UNKNOWN_CIRCUIT = 0;
+
 export type GrandPrix = keyof typeof VENUES;
 
 export function venueOf(grandPrix: GrandPrix, year: number): Venue {

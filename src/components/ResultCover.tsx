@@ -5,10 +5,17 @@ import { Glyph } from './Glyph';
 import { Touch } from './Touch';
 import { Words } from './Words';
 
+interface Props {
+  label: string;
+  /** Square, to fill the foot of a card. */
+  flush?: boolean;
+  onReveal: () => void;
+}
+
 /** Stands in for a hidden result until it is tapped. */
-export function ResultCover({ label, onReveal }: { label: string; onReveal: () => void }): ReactElement {
+export function ResultCover({ label, flush, onReveal }: Props): ReactElement {
   return (
-    <Touch testID="result-cover" onPress={onReveal} style={styles.cover}>
+    <Touch testID="result-cover" onPress={onReveal} style={[styles.cover, !flush && styles.rounded]}>
       <Glyph name="eye-outline" size={18} tone="mist" />
       <Words tone="mist">{label}</Words>
     </Touch>
@@ -21,7 +28,7 @@ const styles = StyleSheet.create({
     alignItems: 'center',
     justifyContent: 'center',
     gap: space.sm,
-    borderRadius: radii.row,
     backgroundColor: palette.lifted,
   },
+  rounded: { borderRadius: radii.row },
 });

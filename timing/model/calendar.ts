@@ -53,8 +53,10 @@ export const meetingSchema = z.object({
   /** The first and last days at the circuit, as `YYYY-MM-DD`. */
   startDate: z.string(),
   endDate: z.string(),
-  /** Null for a test, and where earlier meetings may be missing. Rounds get renumbered: key nothing by it. */
+  /** Null for a test, a cancelled race, or where meetings may be missing. Rounds get renumbered: key nothing by it. */
   round: z.number().nullable(),
+  /** Its race is listed, but never ran. */
+  cancelled: z.boolean(),
   /** Empty while only the race's date is announced. */
   sessions: z.array(sessionSchema),
   podium: z.object({ drivers: z.array(driverSchema), settled: z.boolean() }).nullable(),

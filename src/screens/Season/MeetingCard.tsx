@@ -29,6 +29,7 @@ export const MeetingCard = memo(function MeetingCard({ meeting, pending, onOpen 
   const race = sessions.find(({ type }) => type === 'race');
 
   function state(): string | null {
+    if (meeting.cancelled) return t('meeting.cancelled');
     if (podium) return podium.settled || covered ? null : t('meeting.provisional');
     if (race?.status === 'archived' && pending) return t('meeting.loading');
     if (race?.status === 'finalising') return t('meeting.finalising');
@@ -59,7 +60,7 @@ export const MeetingCard = memo(function MeetingCard({ meeting, pending, onOpen 
         </View>
         {podium && !covered && <TopThree testID="podium" drivers={podium.drivers} />}
       </Touch>
-      {podium && covered && <ResultCover label={t('meeting.showPodium')} onReveal={reveal} />}
+      {podium && covered && <ResultCover flush label={t('meeting.showPodium')} onReveal={reveal} />}
     </Card>
   );
 });
