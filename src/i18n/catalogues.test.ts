@@ -118,7 +118,7 @@ describe('the code', () => {
         ),
       );
     const used = (key: string) =>
-      (appConfig.includes(`/${namespace}/`) && appConfig.includes(key)) ||
+      (appConfig.includes(`i18n/${namespace}`) && appConfig.includes(key)) ||
       users.some(
         ({ text, strings }) =>
           names(strings, key) ||
