@@ -149,12 +149,18 @@ test.describe('in January', () => {
     await byId('section-constructor').tap();
     await byId('standing-Borealis').tap();
     await expect(byId('driver-shares')).toContainText('Sunniva Dahlvik63%50Kaito Yumehara37%29');
-    await expect(byId('outing-3')).toHaveText('R2 · JeddahDAH 1YUM 3+4079');
+    await expect(byId('outing-3')).toHaveText('2JeddahDAH 1YUM 3+4079');
     await expectAccessible(page, 'standings');
 
     await byId('standings-chart').tap();
     await byId('chart-toggle-Tundra').tap();
     await expect(page.getByTestId(/^chart-line-/)).toHaveCount(6);
+    await byId('chart-column-1').tap();
+    await expect(byId('chart-round')).toHaveText('R1 · Sakhir');
+    await expect(byId('chart-toggle-Borealis')).toHaveText('Borealis28');
+    await byId('chart-gap').tap();
+    await expect(byId('chart-toggle-Borealis')).toHaveText('Borealis−9');
+    await expectAccessible(page, 'standings');
   });
 });
 

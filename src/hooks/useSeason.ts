@@ -1,4 +1,5 @@
 import { seasonSchema, type Season, type SeasonId } from '../../timing/model/calendar';
+import type { Driver } from '../../timing/model/session';
 import { standingsReportSchema, type StandingsReport } from '../../timing/results/model';
 import { usePaneVisible } from './usePaneVisible';
 import { useRelayQuery, type RelayQuery } from './useRelayQuery';
@@ -21,6 +22,11 @@ function useReport(season: SeasonId | null): RelayQuery<StandingsReport> {
   return useRelayQuery(season === null ? null : `/api/seasons/${season}/standings`, standingsReportSchema, {
     pollMs: () => visible && STANDINGS_POLL_MS,
   });
+}
+
+/** Everyone whom the season's races name; nobody until the relay answers. */
+export function useSeasonsDrivers(season: SeasonId | null): Driver[] {
+  return Object.values(useReport(season).data?.history.drivers ?? {}).filter(({ code, number }) => code !== number);
 }
 
 export interface StandingsQuery extends RelayQuery<StandingsReport> {

@@ -24,7 +24,8 @@ export const table = StyleSheet.create({
   cutLine: { ...row, paddingVertical: space.xs },
   cutRule: { flex: 1, minWidth: space.md, height: 1, backgroundColor: palette.ash },
   detail: { gap: space.md, padding: space.sm, borderTopWidth: 1, borderTopColor: palette.rule },
-  outing: { ...row, paddingVertical: 3 },
+  outing: { ...row, gap: 6, paddingVertical: 3 },
+  round: { minWidth: 15, textAlign: 'right' },
   finishes: { ...row, gap: space.xs },
   finish: { minWidth: 34, alignItems: 'center', paddingHorizontal: 3, paddingVertical: 2, borderRadius: radii.tag },
   teamFinish: { minWidth: 57 },
@@ -32,11 +33,26 @@ export const table = StyleSheet.create({
   firstName: { fontWeight: '400' },
   legend: { ...row, gap: space.lg, padding: space.sm },
   tag: { ...row, gap: space.xs, flexShrink: 1 },
-  chip: { justifyContent: 'center', borderRadius: radii.button },
-  chipFace: { ...row, padding: 6, borderRadius: radii.button, borderWidth: 1, borderColor: palette.rule },
-  chipOn: { borderColor: palette.sky, backgroundColor: palette.lifted },
-  chips: { flexDirection: 'row', flexWrap: 'wrap', columnGap: 6 },
   pane: { gap: space.sm, padding: space.sm },
+});
+
+export const chart = StyleSheet.create({
+  card: { paddingHorizontal: space.md },
+  targets: { position: 'absolute', inset: 0, overflow: 'hidden' },
+  target: { position: 'absolute', top: 0, bottom: 0 },
+  chips: { flexDirection: 'row', flexWrap: 'wrap', marginHorizontal: -3 },
+  chip: { width: '33.3%', padding: 3, borderRadius: radii.button },
+  teamChip: { width: '50%' },
+  chipFace: {
+    ...row,
+    flexGrow: 1,
+    gap: 6,
+    padding: 6,
+    borderRadius: radii.button,
+    borderWidth: 1,
+    borderColor: palette.rule,
+  },
+  chipOn: { borderColor: palette.sky, backgroundColor: palette.lifted },
 });
 
 const ruledTop = { borderTopWidth: 1, borderTopColor: palette.rule, paddingVertical: space.sm } as const;

@@ -12,6 +12,7 @@ import { useHomeSeason } from '../../hooks/useHomeSeason';
 import { useSeason, useStandings } from '../../hooks/useSeason';
 import { season as styles } from '../../styles/season.styles';
 import type { SeasonStackProps } from '../../types/routes';
+import { LastSeasonLink } from './LastSeasonLink';
 import { LatestSessionCard } from './LatestSessionCard';
 import { MeetingList } from './MeetingList';
 import { NextSessionCard } from './NextSessionCard';
@@ -51,8 +52,13 @@ function SeasonPage({ year, onYear, onMeeting }: Props): ReactElement {
       <LatestSessionCard year={year} season={season.data} />
     </>
   );
-  const meetings = <MeetingList query={season} onMeeting={onMeeting} onDemo={() => onYear('demo')} />;
-  const tables = <StandingsPanel key={year} query={standings} kind={kind} onYear={onYear} />;
+  const meetings = (
+    <>
+      {standings.lastYear !== null && <LastSeasonLink year={standings.lastYear} onYear={onYear} />}
+      <MeetingList query={season} onMeeting={onMeeting} onDemo={() => onYear('demo')} />
+    </>
+  );
+  const tables = <StandingsPanel key={year} query={standings} kind={kind} />;
 
   return (
     <>
@@ -79,7 +85,7 @@ function SeasonPage({ year, onYear, onMeeting }: Props): ReactElement {
                 {section === 'calendar' ? (
                   <>
                     {next}
-                    <TopThreeCard query={standings} onOpen={() => setSection('driver')} onYear={onYear} />
+                    <TopThreeCard query={standings} onOpen={() => setSection('driver')} />
                     {meetings}
                   </>
                 ) : (

@@ -10,8 +10,10 @@ import { Figure } from '../../components/Figure';
 import { NoticePanel } from '../../components/NoticePanel';
 import { Remark } from '../../components/Remark';
 import { TopicGate } from '../../components/TopicGate';
+import { useSeasonsDrivers } from '../../hooks/useSeason';
 import { useSessionFrame } from '../../hooks/useSessionFrame';
 import { useWording } from '../../hooks/useWording';
+import { useReplayStore } from '../../store/useReplayStore';
 import { table } from '../../styles/standings.styles';
 import { useStandingsWording } from '../Season/Standings/useStandingsWording';
 
@@ -24,6 +26,10 @@ function Tables(): ReactElement {
   const championship = useSessionFrame((state) => state.championship);
   const drivers = useSessionFrame((state) => state.drivers);
   const [kind, setKind] = useState<StandingKind>('driver');
+  // Of a driver who is not in this race the feed gives only the number, so the name comes from the season's others.
+  const someoneAbsent = championship?.drivers.some(({ id }) => !drivers[id]);
+  const season = useReplayStore(({ source }) => source?.season ?? null);
+  const everyone = useSeasonsDrivers(someoneAbsent ? season : null);
   if (!championship) return <NoticePanel icon="trophy-outline" title={t('now.notYet')} />;
 
   const rows = asItStands(championship, drivers, kind);
@@ -46,7 +52,8 @@ function Tables(): ReactElement {
             ]}
           />
           {rows.map((row) => {
-            const name = row.name ?? t('car', { number: row.id });
+            const absent = row.name === null ? everyone.find(({ number }) => number === row.id) : null;
+            const name = row.name ?? absent?.fullName ?? t('car', { number: row.id });
             return (
               <View
                 key={row.id}
@@ -59,7 +66,7 @@ function Tables(): ReactElement {
                 <EntrantLine
                   rank={row.ranked ? row.position : null}
                   movement={row.movement}
-                  colour={row.teamColour}
+                  colour={absent?.teamColour ?? row.teamColour}
                   name={name}
                   kind={kind}
                   detail={row.name === null ? t('now.absent') : undefined}

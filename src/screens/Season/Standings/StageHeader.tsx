@@ -31,7 +31,7 @@ interface Props {
 
 /** Names the race that the tables follow, says how sure they are, and steps through the season. */
 export function StageHeader({ stages, index, onStage, view, onView }: Props): ReactElement {
-  const { t } = useTranslation('standings');
+  const { t } = useTranslation(['standings', 'season']);
   const words = useStandingsWording();
   const stage = stages[index]!;
   const basis = stage.complete ? stage.basis : 'incomplete';
@@ -68,7 +68,7 @@ export function StageHeader({ stages, index, onStage, view, onView }: Props): Re
         <View style={[table.facts, styles.grow]}>
           {stage.round !== null && (
             <Words size="caption" tone="ash" caps>
-              {t('roundShort', { round: stage.round })}
+              {t('season:round', { round: stage.round })}
             </Words>
           )}
           <View style={table.tag}>

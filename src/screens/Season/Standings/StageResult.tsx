@@ -1,6 +1,6 @@
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
-import { View } from 'react-native';
+import { View, type TextStyle } from 'react-native';
 import type { Outing, Stage } from '../../../../timing/results/model';
 import { sum } from '../../../../timing/results/points';
 import { outingsOf, type Standing } from '../../../../timing/results/standings';
@@ -35,8 +35,14 @@ function Finish({ outing, named }: { outing: Outing; named: boolean }): ReactEle
   );
 }
 
+interface Props {
+  row: Standing;
+  stage: Stage;
+  totalCell: TextStyle;
+}
+
 /** One race or sprint of a driver or a team: where they finished, what they scored, and their total after it. */
-export function StageResult({ row, stage }: { row: Standing; stage: Stage }): ReactElement {
+export function StageResult({ row, stage, totalCell }: Props): ReactElement {
   const { t } = useTranslation('standings');
   const wording = useWording();
   const words = useStandingsWording();
@@ -45,6 +51,10 @@ export function StageResult({ row, stage }: { row: Standing; stage: Stage }): Re
   const absent = stage.outings.length > 0 ? t('detail.absent') : t('detail.unknown');
   const gained = words.signed(sum(outings.map(({ points }) => points ?? 0)));
   const total = stage.after[row.kind].find(({ id }) => id === row.id)?.points ?? 0;
+
+  // A sprint shares its number with the race above it.
+  const place =
+    stage.type === 'sprint' && stage.round ? wording.sessionName('Sprint') : words.short({ ...stage, round: null });
 
   const finishes = outings.map((outing) => {
     const finish = finishOf(outing);
@@ -66,9 +76,14 @@ export function StageResult({ row, stage }: { row: Standing; stage: Stage }): Re
       testID={`outing-${stage.sessionKey}`}
       style={table.outing}
     >
+      {stage.round !== null && (
+        <Figure size="caption" tone="ash" style={table.round}>
+          {stage.round}
+        </Figure>
+      )}
       <View style={season.grow}>
         <Words size="caption" tone={stage.type === 'race' ? 'chalk' : 'ash'}>
-          {words.short(stage)}
+          {place}
         </Words>
         {outings.length === 0 && (
           <Words size="caption" tone="ash">
@@ -84,7 +99,7 @@ export function StageResult({ row, stage }: { row: Standing; stage: Stage }): Re
       <Figure size="caption" tone="sky" style={table.narrowCell}>
         {gained}
       </Figure>
-      <Figure bold style={table.cell}>
+      <Figure bold style={totalCell}>
         {wording.number(total)}
       </Figure>
     </View>

@@ -1,6 +1,6 @@
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
-import { View } from 'react-native';
+import { View, type TextStyle } from 'react-native';
 import type { History, Stage } from '../../../../timing/results/model';
 import { sum } from '../../../../timing/results/points';
 import { driverShares, type Standing } from '../../../../timing/results/standings';
@@ -59,7 +59,7 @@ function DriverShares({ row, stages, drivers }: Props): ReactElement {
 }
 
 /** What opens under a row: its season so far, latest first. */
-export function StandingDetail({ row, stages, drivers }: Props): ReactElement {
+export function StandingDetail({ row, stages, drivers, totalCell }: Props & { totalCell: TextStyle }): ReactElement {
   const { t } = useTranslation('standings');
   return (
     <View testID="standing-detail" style={table.detail}>
@@ -68,7 +68,9 @@ export function StandingDetail({ row, stages, drivers }: Props): ReactElement {
         <Words role="heading" size="caption" tone="ash" caps bold>
           {t('detail.rounds')}
         </Words>
-        {stages.map((stage) => <StageResult key={stage.sessionKey} row={row} stage={stage} />).reverse()}
+        {stages
+          .map((stage) => <StageResult key={stage.sessionKey} row={row} stage={stage} totalCell={totalCell} />)
+          .reverse()}
       </View>
     </View>
   );

@@ -11,7 +11,6 @@ import { Words } from '../../../components/Words';
 import { useCover } from '../../../hooks/useCover';
 import type { StandingsQuery } from '../../../hooks/useSeason';
 import { season as styles } from '../../../styles/season.styles';
-import { LastSeasonLink } from './LastSeasonLink';
 import { LeaderCard } from './LeaderCard';
 import { PointsByRound } from './PointsByRound';
 import { StageHeader, type StandingsView } from './StageHeader';
@@ -63,10 +62,9 @@ const Championship = memo(function Championship({
 interface Props {
   query: StandingsQuery;
   kind: StandingKind;
-  onYear: (year: number) => void;
 }
 
-export function StandingsPanel({ query: { data, failure, refresh, lastYear }, kind, onYear }: Props): ReactElement {
+export function StandingsPanel({ query: { data, failure, refresh, lastYear }, kind }: Props): ReactElement {
   const { t } = useTranslation('standings');
 
   function content(): ReactElement {
@@ -87,7 +85,6 @@ export function StandingsPanel({ query: { data, failure, refresh, lastYear }, ki
         </Words>
       )}
       {content()}
-      {lastYear !== null && <LastSeasonLink year={lastYear} onYear={onYear} />}
     </View>
   );
 }

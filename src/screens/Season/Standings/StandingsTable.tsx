@@ -125,7 +125,7 @@ export function StandingsTable({ rows, kind, stages, drivers }: Props): ReactEle
                 open={open}
                 onPress={() => setOpenId(open ? null : row.id)}
               />
-              {open && <StandingDetail row={row} stages={stages} drivers={drivers} />}
+              {open && <StandingDetail row={row} stages={stages} drivers={drivers} totalCell={pointsCell} />}
             </View>
           </Fragment>
         );

@@ -12,6 +12,8 @@ export interface StandingsWording {
   after(stage: Named): string;
   /** `R6 · Miami · Sprint`. */
   short(stage: Stage): string;
+  /** `12`, `−3`. */
+  figure(points: number): string;
   /** `+12`, `−3`; empty for none. */
   signed(points: number | null): string;
   /** `3`, or `3+` when some races could not be read. */
@@ -26,7 +28,9 @@ export function useStandingsWording(): StandingsWording {
   const { t } = useTranslation('standings');
   const wording = useWording();
   const points = (count: number): string => t('points', { count, value: wording.number(count) });
+  const figure = (value: number): string => `${value < 0 ? '−' : ''}${wording.number(Math.abs(value))}`;
   return {
+    figure,
     event({ meetingName, type }) {
       const meeting = wording.meetingName(meetingName);
       return type === 'sprint' ? t('sprintOf', { meeting }) : meeting;
@@ -41,7 +45,7 @@ export function useStandingsWording(): StandingsWording {
       ]
         .filter(Boolean)
         .join(' · '),
-    signed: (value) => (value ? `${value > 0 ? '+' : '−'}${wording.number(Math.abs(value))}` : ''),
+    signed: (value) => (value ? `${value > 0 ? '+' : ''}${figure(value)}` : ''),
     counted: (count, { everyRaceKnown }) => `${count}${everyRaceKnown ? '' : '+'}`,
     name: ({ name, driverNumber }) => (name === driverNumber ? t('car', { number: name }) : name),
     sentence: ({ name, position, ranked, movement, gained, ...row }, more = []) =>

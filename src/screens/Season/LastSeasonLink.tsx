@@ -1,6 +1,6 @@
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
-import { ActionButton } from '../../../components/ActionButton';
+import { ActionButton } from '../../components/ActionButton';
 
 export function LastSeasonLink({ year, onYear }: { year: number; onYear: (year: number) => void }): ReactElement {
   const { t } = useTranslation('standings');
