@@ -8,8 +8,12 @@ import { FailureNotice } from '../../components/FailureNotice';
 import { NoticePanel } from '../../components/NoticePanel';
 import { Remark } from '../../components/Remark';
 import type { RelayQuery } from '../../hooks/useRelayQuery';
+import type { RelayFailureCode } from '../../services/relayHttp';
 import { season as styles } from '../../styles/season.styles';
 import { MeetingCard } from './MeetingCard';
+
+/** The relay itself answers, so its demo still works. */
+const UPSTREAM_FAILURES: RelayFailureCode[] = ['signInNeeded', 'addressBlocked', 'upstreamFailed', 'upstreamTimeout'];
 
 interface Props {
   query: RelayQuery<Season>;
@@ -19,7 +23,16 @@ interface Props {
 
 export function MeetingList({ query: { data, failure, refresh }, onMeeting, onDemo }: Props): ReactElement {
   const { t } = useTranslation('season');
-  if (!data && failure) return <FailureNotice code={failure} accent="lime" onRetry={refresh} />;
+  if (!data && failure) {
+    return (
+      <>
+        <FailureNotice code={failure} accent="lime" onRetry={refresh} />
+        {UPSTREAM_FAILURES.includes(failure) && (
+          <ActionButton accent="lime" outlined label={t('empty.tryDemo')} onPress={onDemo} />
+        )}
+      </>
+    );
+  }
   if (!data || (data.pending && data.meetings.length === 0)) return <NoticePanel busy title={t('loading')} />;
   if (data.meetings.length === 0) {
     return (
