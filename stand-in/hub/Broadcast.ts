@@ -1,7 +1,6 @@
 import pLimit from 'p-limit';
-import type { LineListener, Playback } from './Playback';
+import { HEARTBEAT_MS, type LineListener, type Playback } from './Playback';
 
-const HEARTBEAT_MS = 15_000;
 /** A looping programme starts over when nobody has listened for this long. */
 const DESERTED_MS = 120_000;
 

@@ -5,9 +5,25 @@ import { inSlices } from '../slices';
 
 export type LineListener = (topic: string, data: unknown, utc: string) => void;
 
+export const HEARTBEAT_MS = 15_000;
+
+const utcOf = ({ zeroUtcMs }: Recording, offsetMs: number): string => new Date(zeroUtcMs + offsetMs).toISOString();
+
+/** A saved session may lack the heartbeats with which the hub fills its quiet spells. */
+function* withHeartbeats(recording: Recording): Generator<FeedLine, void> {
+  let dueMs = HEARTBEAT_MS;
+  for (let line; (line = recording.lines.next().value); dueMs = line.offsetMs + HEARTBEAT_MS) {
+    for (; dueMs < line.offsetMs; dueMs += HEARTBEAT_MS) {
+      yield { topic: 'Heartbeat', offsetMs: dueMs, data: { Utc: utcOf(recording, dueMs) } };
+    }
+    yield line;
+  }
+}
+
 /** A recording on a clock. The clock is only read, so nothing runs between calls to `advance`. */
 export class Playback {
   private readonly state = new Map<string, unknown>();
+  private readonly lines: Iterator<FeedLine, void>;
   private upcoming: FeedLine | void;
   private lastOffsetMs = 0;
   private startedAtMs: number | null = null;
@@ -18,7 +34,8 @@ export class Playback {
     private readonly fromMs: number,
     private readonly speed: number,
   ) {
-    this.upcoming = recording.lines.next().value;
+    this.lines = withHeartbeats(recording);
+    this.upcoming = this.lines.next().value;
   }
 
   get ended(): boolean {
@@ -43,10 +60,10 @@ export class Playback {
     await inSlices(() => {
       if (!this.upcoming || this.upcoming.offsetMs > targetMs) return false;
       const { topic, data, offsetMs } = this.upcoming;
-      onLine?.(topic, data, this.utcAt(offsetMs));
+      onLine?.(topic, data, utcOf(this.recording, offsetMs));
       this.state.set(topic, mergeDelta(this.state.get(topic), data));
       this.lastOffsetMs = offsetMs;
-      this.upcoming = this.recording.lines.next().value;
+      this.upcoming = this.lines.next().value;
       return true;
     });
     this.startedAtMs ??= Date.now();
@@ -54,7 +71,7 @@ export class Playback {
   }
 
   heartbeat(): { Utc: string } {
-    return { Utc: this.utcAt(this.offsetMs) };
+    return { Utc: utcOf(this.recording, this.offsetMs) };
   }
 
   /** Every topic's whole state, `SessionInfo` first. A compressed topic gives only its last batch. */
@@ -66,9 +83,5 @@ export class Playback {
         typeof state === 'string' ? state : { ...structuredClone(fields(state)), _kf: true },
       ]),
     );
-  }
-
-  private utcAt(offsetMs: number): string {
-    return new Date(this.recording.zeroUtcMs + offsetMs).toISOString();
   }
 }
