@@ -1,3 +1,4 @@
+import { runInNewContext } from 'node:vm';
 import AsyncStorage from '@react-native-async-storage/async-storage';
 import { QueryClient, QueryClientProvider } from '@tanstack/react-query';
 import { act, fireEvent, render, screen, waitFor } from '@testing-library/react-native';
@@ -18,7 +19,7 @@ jest.mock('expo-secure-store', () => ({
 }));
 jest.mock('../hooks/useRelayQuery', () => ({ useRelayQuery: () => ({ data: { hub: 'sport' }, fetching: false }) }));
 
-const jwt = (claims) => `e30.${Buffer.from(JSON.stringify(claims)).toString('base64url')}.c2ln`;
+const jwt = (claims) => `eyJhbGciOiJSUzI1NiJ9.${Buffer.from(JSON.stringify(claims)).toString('base64url')}.c2ln`;
 const token = jwt({ exp: Date.now() / 1000 + 4 * 86_400, SubscriptionStatus: 'active' });
 const cookie = `login-session=${encodeURIComponent(JSON.stringify({ data: { subscriptionToken: token } }))}`;
 const postFrom = (url, data) =>
@@ -60,6 +61,20 @@ test("the sport's page hands over its cookie, and only the keychain keeps the to
   expect(mockKeychain.size).toBe(0);
 });
 
+test('the script in the page hands over only a cookie that holds a token, once', () => {
+  const document = { cookie: `consent=1; login-session=${encodeURIComponent('{"data":{"subscriptionToken":""}}')}` };
+  const [postMessage, setInterval] = [jest.fn(), jest.fn()];
+  const { injectedJavaScript } = screen.getByTestId('sign-in-page').props;
+  runInNewContext(injectedJavaScript, { document, setInterval, window: { ReactNativeWebView: { postMessage } } });
+  const [[look]] = setInterval.mock.calls;
+  const renamed = cookie.replace('login-session', 'auth-session');
+  for (const cookies of [document.cookie, `consent=1; ${cookie}`, cookie, renamed]) {
+    document.cookie = cookies;
+    look();
+  }
+  expect(postMessage.mock.calls).toEqual([[cookie], [renamed]]);
+});
+
 test("the web view is private, and stays on the sport's hosts", async () => {
   const { incognito, source, onShouldStartLoadWithRequest: allows } = screen.getByTestId('sign-in-page').props;
   expect([incognito, allows({ url: source.uri }), allows({ url: 'https://id.formula1.com/oauth' })]).not.toContain(
@@ -81,7 +96,7 @@ test('a bad paste is explained and kept, and cancelling changes nothing', async 
   expect(screen.getByTestId('token-fault')).toHaveTextContent(/has expired/);
   await paste(jwt({ exp: Date.now() / 1000 + 60, iss: 'stand-in' }));
   expect(screen.getByTestId('token-fault')).toHaveTextContent(/comes from the demo/);
-  expect(screen.getByTestId('token-field').props.value).toMatch(/^e30/);
+  expect(screen.getByTestId('token-field').props.value).toMatch(/^eyJ/);
 
   await fireEvent.press(screen.getByTestId('sign-in-cancel'));
   expect(screen.queryByTestId('sign-in-sheet')).toBeNull();

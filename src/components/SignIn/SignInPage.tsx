@@ -2,7 +2,6 @@ import { useState, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { useWindowDimensions, View } from 'react-native';
 import { WebView } from 'react-native-webview';
-import { SIGN_IN_COOKIE } from '../../../timing/live/token';
 import { signInSheet } from '../../styles/live.styles';
 import { belongsToSignIn } from '../../utils/signInHosts';
 import { ActionButton } from '../ActionButton';
@@ -16,11 +15,11 @@ export interface SignInPageProps {
 
 const SHARE_OF_WINDOW = 0.55;
 
-/** The only script that we add to the page. It reads one cookie, and nothing that the user types. */
+/** The only script that we add to the page. It hands over the cookie that holds the token, whatever its name, and nothing typed. */
 const WATCH_COOKIE = `(function () {
   var sent;
   setInterval(function () {
-    var cookie = document.cookie.split('; ').find(function (one) { return one.indexOf('${SIGN_IN_COOKIE}=') === 0; });
+    var cookie = document.cookie.split('; ').find(function (one) { return /subscriptionToken.{1,20}eyJ/.test(one); });
     if (cookie && cookie !== sent) window.ReactNativeWebView.postMessage((sent = cookie));
   }, 400);
 })(); true;`;
