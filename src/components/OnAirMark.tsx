@@ -1,31 +1,18 @@
-import { useEffect, useState, type ReactElement } from 'react';
+import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
-import { AccessibilityInfo, Animated, Platform, StyleSheet, View } from 'react-native';
+import { StyleSheet, View } from 'react-native';
+import { useReducedMotion } from '../hooks/useReducedMotion';
 import { palette, space } from '../styles/tokens';
+import { Pulse } from './Live/Pulse';
 import { Words } from './Words';
 
 /** White, so that red stays a flag. */
 export function OnAirMark(): ReactElement {
   const { t } = useTranslation();
-  const [pulse] = useState(() => new Animated.Value(0));
-
-  useEffect(() => {
-    const beat = Animated.loop(
-      Animated.timing(pulse, { toValue: 1, duration: 1400, useNativeDriver: Platform.OS !== 'web' }),
-    );
-    let mounted = true;
-    void AccessibilityInfo.isReduceMotionEnabled().then((still) => mounted && !still && beat.start());
-    return () => {
-      mounted = false;
-      beat.stop();
-    };
-  }, [pulse]);
-
+  const still = useReducedMotion();
   return (
     <View style={styles.row}>
-      <Animated.View
-        style={[styles.halo, { opacity: pulse.interpolate({ inputRange: [0, 1], outputRange: [0.4, 0] }) }]}
-      />
+      {!still && <Pulse style={styles.halo} />}
       <View style={styles.dot} />
       <Words size="caption" bold caps>
         {t('live')}

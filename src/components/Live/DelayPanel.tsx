@@ -48,12 +48,6 @@ export function DelayPanel(): ReactElement {
             disabled={delayS === LONGEST_DELAY_S}
             onPress={() => setDelay(delayS + 1)}
           />
-          <IconAction
-            testID="delay-close"
-            icon="chevron-down"
-            label={t('common:close')}
-            onPress={() => useLiveStore.setState({ delayPanelOpen: false })}
-          />
         </View>
         <Slider
           testID="delay-slider"
@@ -79,6 +73,14 @@ export function DelayPanel(): ReactElement {
       </View>
       <View style={delayPanel.part}>
         <SyncButtons onSync={setDelay} />
+      </View>
+      <View style={delayPanel.close}>
+        <IconAction
+          testID="delay-close"
+          icon="chevron-down"
+          label={t('common:close')}
+          onPress={() => useLiveStore.setState({ delayPanelOpen: false })}
+        />
       </View>
     </View>
   );

@@ -80,14 +80,14 @@ function WaitStrip(): ReactNode {
 /** Sits above the transport of a live session: what is wrong, and the TV delay's settings. */
 export function LiveTray(): ReactElement {
   const { season } = useSessionSource();
-  const stale = useLiveMark() === 'stale';
+  const mark = useLiveMark();
   const expired = useSubscriptionStore((store) => store.expired[realmOf(season)]);
   const delayPanelOpen = useLiveStore((store) => store.delayPanelOpen);
   return (
     <>
-      {stale ? <StaleStrip /> : <WaitStrip />}
+      {mark === 'stale' ? <StaleStrip /> : <WaitStrip />}
       {expired && <ExpiredStrip onSignIn={() => openSignIn(season)} />}
-      {delayPanelOpen && <DelayPanel />}
+      {delayPanelOpen && mark !== 'ended' && <DelayPanel />}
     </>
   );
 }

@@ -33,7 +33,9 @@ export function SyncButtons({ onSync }: { onSync: (delayS: number) => void }): R
 
   return (
     <>
-      <Words tone="mist">{t(cues.length > 0 ? 'cue.prompt' : 'cue.none')}</Words>
+      <Words tone="mist" style={delayPanel.prompt}>
+        {t(cues.length > 0 ? 'cue.prompt' : 'cue.none')}
+      </Words>
       <ScrollView horizontal showsHorizontalScrollIndicator={false} contentContainerStyle={delayPanel.cues}>
         {cues.map((cue) => (
           <ActionButton

@@ -1,47 +1,14 @@
-import { useNavigation } from '@react-navigation/native';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { ActionButton } from '../../components/ActionButton';
 import { FailureNotice } from '../../components/FailureNotice';
 import { NoticePanel } from '../../components/NoticePanel';
-import { useWatch } from '../../hooks/useWatch';
-import { useWording } from '../../hooks/useWording';
 import { retryCalls } from '../../services/connection';
-import { LiveSession } from '../../services/LiveSession';
 import { useRelayUrl } from '../../services/relayAddress';
 import { useLiveStore } from '../../store/useLiveStore';
 import { setPreferences } from '../../store/usePreferencesStore';
 import { formatDuration } from '../../utils/lapTime';
-
-function DemoButton(): ReactElement {
-  const { t } = useTranslation('live');
-  const watch = useWatch();
-  return <ActionButton outlined label={t('waiting.tryDemo')} onPress={() => watch({ mode: 'live', year: 'demo' })} />;
-}
-
-function OffAir(): ReactElement {
-  const { t } = useTranslation(['live', 'common']);
-  const wording = useWording();
-  const navigation = useNavigation();
-  const last = useLiveStore((store) => store.session);
-  return (
-    <NoticePanel testID="off-air" icon="moon-outline" title={t('waiting.offAir')} message={t('waiting.offAirAdvice')}>
-      <ActionButton label={t('common:browse')} onPress={() => navigation.navigate('Main', { screen: 'season' })} />
-      {last && (
-        <ActionButton
-          outlined
-          testID="show-last-session"
-          label={t('waiting.showLast', {
-            meeting: wording.meetingName(last.meetingName),
-            session: wording.sessionName(last.name),
-          })}
-          onPress={() => LiveSession.current?.showFinished()}
-        />
-      )}
-      <DemoButton />
-    </NoticePanel>
-  );
-}
+import { DemoButton, OffAir } from './OffAir';
 
 /** Says why a live link has nothing to show yet. */
 export function LiveWaiting(): ReactElement {

@@ -16,7 +16,7 @@ import { account } from '../../styles/live.styles';
 import { settings } from '../../styles/settings.styles';
 import { SettingsCard } from './SettingsCard';
 
-function Account({ realm }: { realm: Realm }): ReactElement {
+function Account({ realm, ruled }: { realm: Realm; ruled: boolean }): ReactElement {
   const { t } = useTranslation('live');
   const wording = useWording();
   const token = useSubscriptionStore(({ tokens }) => tokens[realm]);
@@ -25,7 +25,7 @@ function Account({ realm }: { realm: Realm }): ReactElement {
   const status = token ? (token.paid ? 'paid' : 'free') : 'signedOut';
 
   return (
-    <View testID={`account-${realm}`} style={settings.line}>
+    <View testID={`account-${realm}`} style={[settings.line, ruled && account.second]}>
       <View style={account.status}>
         <Words size="caption" tone="ash" caps>
           {t(`account.${realm}`)}
@@ -67,8 +67,8 @@ export function SubscriptionCard(): ReactElement {
 
   return (
     <SettingsCard testID="subscription-card" icon="key-outline" title={t('account.title')} hint={t('account.hint')}>
-      {REALMS.filter((realm) => useful[realm] || tokens[realm] || expired[realm]).map((realm) => (
-        <Account key={realm} realm={realm} />
+      {REALMS.filter((realm) => useful[realm] || tokens[realm] || expired[realm]).map((realm, index) => (
+        <Account key={realm} realm={realm} ruled={index > 0} />
       ))}
       {unprovenRelay !== null && REALMS.some((realm) => tokens[realm]) && (
         <>
