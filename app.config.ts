@@ -1,10 +1,18 @@
 import type { ExpoConfig } from 'expo/config';
+import { readdirSync, readFileSync } from 'node:fs';
+import { join, parse } from 'node:path';
 import { version } from './package.json';
-import english from './src/i18n/settings/en.json';
-import french from './src/i18n/settings/fr.json';
 
 const NIGHT = '#081D2C';
-const LANGUAGES = { en: english, fr: french };
+const TEXTS = join(__dirname, 'src/i18n/settings');
+const LANGUAGES = readdirSync(TEXTS)
+  .filter((file) => file.endsWith('.json'))
+  .map((file) => parse(file).name);
+
+function permissionPrompts(language: string): Record<string, string> {
+  const { relay } = JSON.parse(readFileSync(join(TEXTS, `${language}.json`), 'utf8'));
+  return { NSLocalNetworkUsageDescription: relay.networkPermission };
+}
 
 /** The template and the libraries ask for these; the app uses none. */
 const UNUSED_PERMISSIONS = [
@@ -25,18 +33,13 @@ const config: ExpoConfig = {
   icon: './assets/icon.png',
   userInterfaceStyle: 'dark',
   backgroundColor: NIGHT,
-  locales: Object.fromEntries(
-    Object.entries(LANGUAGES).map(([language, { relay }]) => [
-      language,
-      { ios: { NSLocalNetworkUsageDescription: relay.networkPermission } },
-    ]),
-  ),
+  locales: Object.fromEntries(LANGUAGES.map((language) => [language, { ios: permissionPrompts(language) }])),
   ios: {
     bundleIdentifier: 'app.livetiming',
     supportsTablet: true,
     infoPlist: {
       NSAppTransportSecurity: { NSAllowsLocalNetworking: true },
-      NSLocalNetworkUsageDescription: english.relay.networkPermission,
+      ...permissionPrompts('en'),
     },
   },
   android: {
@@ -52,7 +55,7 @@ const config: ExpoConfig = {
     // A home relay has no certificate, and Android cannot allow plain HTTP for a range of addresses only.
     ['expo-build-properties', { android: { usesCleartextTraffic: true } }],
     ['expo-splash-screen', { image: './assets/mark.png', imageWidth: 200, backgroundColor: NIGHT }],
-    ['expo-localization', { supportedLocales: Object.keys(LANGUAGES) }],
+    ['expo-localization', { supportedLocales: LANGUAGES }],
   ],
 };
 
