@@ -1,4 +1,4 @@
-import { use, type ReactElement, type ReactNode } from 'react';
+import { memo, use, type ReactElement, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
@@ -29,6 +29,28 @@ interface Props {
   screens: Record<string, ReactNode>;
 }
 
+const Conditions = memo(function Conditions({ inRow, flagWidth }: { inRow: boolean; flagWidth?: number }) {
+  return (
+    <View style={inRow && frame.statusRow}>
+      <Pane style={flagWidth ? { width: flagWidth } : inRow && frame.statusCell}>
+        <FlagBar />
+      </Pane>
+      <Pane style={inRow && frame.statusCell}>
+        <WeatherStrip />
+      </Pane>
+    </View>
+  );
+});
+
+const Controls = memo(function Controls({ live, flat }: { live: boolean; flat: boolean }) {
+  return (
+    <Pane>
+      {live && <LiveTray />}
+      <TransportBar flat={flat} />
+    </Pane>
+  );
+});
+
 /**
  * Two regions: the leaderboard's, and the one for everything else. A phone shows one at a time, a foldable one on each
  * side of the hinge, a desktop both. The tabs keep their place in the tree, so folding loses nothing in them.
@@ -48,7 +70,7 @@ export function Workspace({ tab, onSelectTab, screens }: Props): ReactElement {
   const onSession = tab === 'session';
   const beside = !paged && open;
   const sessionShown = !paged || tab !== 'season';
-  const tabsOnTop = desktop || (paged && layout.short && sessionShown);
+  const tabsOnTop = desktop || (layout.short && sessionShown);
   const firstShown = halves !== null || beside || onSession;
   const secondShown = halves !== null || beside || !onSession;
   const thirdColumn = desktop && layout.thirdColumn;
@@ -63,25 +85,13 @@ export function Workspace({ tab, onSelectTab, screens }: Props): ReactElement {
         </TopBar>
       )}
       {open && sessionShown && (
-        <View style={tabsOnTop && frame.statusRow}>
-          <Pane style={desktop ? { width: layout.leaderboardWidth } : tabsOnTop && frame.statusCell}>
-            <FlagBar />
-          </Pane>
-          <Pane style={tabsOnTop && frame.statusCell}>
-            <WeatherStrip />
-          </Pane>
-        </View>
+        <Conditions inRow={tabsOnTop} flagWidth={desktop ? layout.leaderboardWidth : undefined} />
       )}
     </>
   );
   const foot = (
     <>
-      {open && sessionShown && (
-        <Pane>
-          {target?.mode === 'live' && <LiveTray />}
-          <TransportBar flat={tabsOnTop} />
-        </Pane>
-      )}
+      {open && sessionShown && <Controls live={target?.mode === 'live'} flat={tabsOnTop} />}
       {!tabsOnTop && dock}
     </>
   );
@@ -124,7 +134,7 @@ export function Workspace({ tab, onSelectTab, screens }: Props): ReactElement {
             <View
               style={[
                 onSession && (open || !halves) ? frame.hidden : frame.fill,
-                desktop && (!open ? frame.readingColumn : thirdColumn ? frame.ruleLeft : [frame.larger, frame.ruleTop]),
+                desktop && open && (thirdColumn ? frame.ruleLeft : [frame.larger, frame.ruleTop]),
               ]}
             >
               <Pane

@@ -18,7 +18,5 @@ export const frame = StyleSheet.create({
   double: { flex: 2 },
   statusRow: { flexDirection: 'row', backgroundColor: palette.panel },
   statusCell: { flex: 1, justifyContent: 'center' },
-  /** Keeps the calendar readable when it has a whole desktop window. */
-  readingColumn: { width: '100%', maxWidth: 1100, alignSelf: 'center' },
   homeBar: { backgroundColor: palette.panel },
 });

@@ -18,11 +18,14 @@ export interface Halves {
   hinged: boolean;
 }
 
-export type Layout =
-  /** `short` as on a phone turned sideways, where the bars close up to leave room for the panes. */
-  { kind: 'pages'; short: boolean } | { kind: 'desktop'; leaderboardWidth: number; thirdColumn: boolean } | Halves;
+type Arrangement = { kind: 'pages' } | { kind: 'desktop'; leaderboardWidth: number; thirdColumn: boolean } | Halves;
+
+/** `short` as on a phone turned sideways, where the bars close up to leave room for the panes. */
+export type Layout = Arrangement & { short: boolean };
 
 const SHORT_UNDER = 480;
+/** The bars that close up go side by side, which takes this width. */
+const CLOSE_UP_FROM = 640;
 /** A window that only just reaches past the fold has no second half to speak of. */
 const SMALLEST_HALF = 240;
 const DESKTOP_WITH_MOUSE = 960;
@@ -39,14 +42,19 @@ function halve(width: number, height: number, { axis, offset, thickness, bent }:
   return { kind: across ? 'sideBySide' : 'stacked', size, gap: thickness, hinged };
 }
 
-export function chooseLayout({ width, height, fold, mouse }: Screen): Layout {
+function arrange({ width, height, fold, mouse }: Screen): Arrangement {
   const halves = fold && halve(width, height, fold);
   if (halves) return halves;
-  if (width < (mouse ? DESKTOP_WITH_MOUSE : DESKTOP_WITH_TOUCH))
-    return { kind: 'pages', short: height < SHORT_UNDER && width > height };
+  if (width < (mouse ? DESKTOP_WITH_MOUSE : DESKTOP_WITH_TOUCH)) return { kind: 'pages' };
   return {
     kind: 'desktop',
     leaderboardWidth: Math.round(width * (width >= THIRD_COLUMN ? 0.45 : 0.52)),
     thirdColumn: width >= THIRD_COLUMN,
   };
+}
+
+export function chooseLayout(screen: Screen): Layout {
+  const arrangement = arrange(screen);
+  const height = arrangement.kind === 'stacked' ? screen.height - arrangement.size - arrangement.gap : screen.height;
+  return { ...arrangement, short: height < SHORT_UNDER && screen.width >= CLOSE_UP_FROM };
 }
