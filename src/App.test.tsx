@@ -43,6 +43,7 @@ const find = (testID: string | RegExp) =>
     return found;
   }, PATIENCE);
 const press = async (testID: string | RegExp) => fireEvent.press(await find(testID));
+const pressInside = async (testID: string) => fireEvent.press(within(await find(testID)).getByRole('button'));
 
 async function relaunch(link: string) {
   await screen.unmount();
@@ -83,8 +84,17 @@ test('a fresh install asks for its relay, and checks the connection against that
   await press('go-back');
 });
 
+test('the standings open a driver and the chart', async () => {
+  await press('section-driver');
+  await pressInside('standing-MAR');
+  expect(await find('standing-detail')).toBeOnTheScreen();
+  await press('standings-chart');
+  expect(await find('points-chart')).toBeOnTheScreen();
+  await press('section-calendar');
+});
+
 test('Season leads to a Grand Prix, and to a replay that plays', async () => {
-  await fireEvent.press(within(await find(`meeting-${FEATURED.meetingKey}`)).getByRole('button'));
+  await pressInside(`meeting-${FEATURED.meetingKey}`);
   await press(`replay-${FEATURED.sprint}`);
   await find(/^timing-row-/);
   const fromMs = playhead.offsetMs;

@@ -1,9 +1,7 @@
-import { useEffect, useMemo, useState } from 'react';
-import { Animated } from 'react-native';
+import { useMemo } from 'react';
 import { useShallow } from 'zustand/react/shallow';
 import type { CarSample } from '../../timing/model/session';
 import type { Timeline } from '../../timing/replay/Timeline';
-import { playhead } from '../services/playhead';
 import { useReplayStore } from '../store/useReplayStore';
 import { useSessionFrame, useSessionSource } from './useSessionFrame';
 
@@ -50,11 +48,4 @@ export function useTraceSpan(car: string, windowMs: number): TraceSpan {
     const fromMs = toMs - windowMs - STRIDE_MS - 2 * LEAD_MS;
     return { fromMs, toMs, samples: timeline.carSamples(car, fromMs, toMs), filled };
   }, [timeline, car, windowMs, toMs, filled]);
-}
-
-/** The playhead, for animated styles. */
-export function usePlayheadValue(): Animated.Value {
-  const [offsetMs] = useState(() => new Animated.Value(playhead.offsetMs));
-  useEffect(() => playhead.onFrame((nowMs) => offsetMs.setValue(nowMs)), [offsetMs]);
-  return offsetMs;
 }

@@ -35,7 +35,6 @@ export const telemetry = StyleSheet.create({
   mark: { position: 'absolute', left: 0, right: 0, height: 1, backgroundColor: palette.rule },
   markFigure: { position: 'absolute', top: -8, right: -SCALE_WIDTH, lineHeight: 16, width: SCALE_WIDTH - space.xs },
   window: { position: 'absolute', top: 0, right: 0, bottom: 0, left: 0, overflow: 'hidden' },
-  strip: { flex: 1 },
   drawing: { position: 'absolute', top: 0 },
   timeAxis: { ...row, justifyContent: 'space-between' },
 

@@ -26,6 +26,11 @@ describe('traces', () => {
     expect(outline('gear', [sample(0, { gear: 4 }), sample(1, { gear: 8 })])).toBe('M0,51L1,51L1,1');
   });
 
+  it('keep both ends of a level stretch', () => {
+    const samples = [0, 100, 100, 100, 100, 0].map((throttle, second) => sample(second, { throttle }));
+    expect(outline('throttle', samples)).toBe('M0,101L1,1L4,1L5,101');
+  });
+
   it('count DRS as open, not merely allowed', () => {
     expect([0, 1, 8, 10, 12, 14].filter(isDrsOpen)).toEqual([10, 12, 14]);
   });

@@ -64,10 +64,12 @@ export function tracePaths(
     if (silenceMs > SAMPLE_REACH_MS) points.push([NaN, NaN]);
     points.push([x(sample.offsetMs), value === null ? NaN : y(value)]);
   });
+  // Pedals, gears and DRS mostly stand still, and a level stretch needs only its two ends.
+  const turns = points.filter(([, level], at) => level !== points[at - 1]?.[1] || level !== points[at + 1]?.[1]);
   const curve = channel.stepped ? curveStepAfter : curveLinear;
   const known = ([, height]: [number, number]) => !Number.isNaN(height);
   return {
-    outline: line().curve(curve).defined(known).digits(1)(points) ?? '',
-    fill: area().y0(y(0)).curve(curve).defined(known).digits(1)(points) ?? '',
+    outline: line().curve(curve).defined(known).digits(1)(turns) ?? '',
+    fill: area().y0(y(0)).curve(curve).defined(known).digits(1)(turns) ?? '',
   };
 }

@@ -1,4 +1,4 @@
-import { useState, type ReactElement } from 'react';
+import { memo, useState, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 import { ActionButton } from '../../components/ActionButton';
@@ -43,34 +43,46 @@ function SessionBest({ time }: { time: string }): ReactElement {
   );
 }
 
+const cellStyle = ({ share, left }: Column) => [left ? styles.leftCell : styles.rightCell, { flex: share }];
+
+/** A card builds all its rows anew when one figure changes, so they are compared by what they say. */
+const Row = memo(
+  function Row({ columns, cells }: { columns: Column[]; cells: Cell[] }) {
+    const selected = usePreferencesStore(({ selectedDriver }) =>
+      cells.some((cell) => typeof cell === 'object' && cell && 'car' in cell && cell.car === selectedDriver),
+    );
+    return (
+      <View role="row" style={[styles.tableRow, styles.ruled, selected && styles.selected]}>
+        {columns.map((column, index) => (
+          <View key={index} role="cell" style={cellStyle(column)}>
+            <CellContent cell={cells[index] ?? null} />
+          </View>
+        ))}
+      </View>
+    );
+  },
+  (before, now) => JSON.stringify(before) === JSON.stringify(now),
+);
+
 export function FigureTable({ columns, rows }: Props): ReactElement {
   const { t } = useTranslation('strategy');
-  const selected = usePreferencesStore((preferences) => preferences.selectedDriver);
   const [unfolded, setUnfolded] = useState(false);
   const shown = unfolded ? rows : rows.slice(0, FIRST_ROWS);
-  const cellStyles = columns.map(({ share, left }) => [left ? styles.leftCell : styles.rightCell, { flex: share }]);
-  const isSelected = (cell: Cell) => typeof cell === 'object' && cell && 'car' in cell && cell.car === selected;
 
   return (
     <>
       <View role="table">
         <View role="row" style={styles.tableRow}>
-          {columns.map(({ title }, index) => (
-            <View key={title} role="columnheader" style={cellStyles[index]}>
+          {columns.map((column) => (
+            <View key={column.title} role="columnheader" style={cellStyle(column)}>
               <Words size="caption" tone="ash">
-                {title}
+                {column.title}
               </Words>
             </View>
           ))}
         </View>
         {shown.map(({ key, cells }) => (
-          <View key={key} role="row" style={[styles.tableRow, styles.ruled, cells.some(isSelected) && styles.selected]}>
-            {cells.map((cell, index) => (
-              <View key={index} role="cell" style={cellStyles[index]}>
-                <CellContent cell={cell} />
-              </View>
-            ))}
-          </View>
+          <Row key={key} columns={columns} cells={cells} />
         ))}
       </View>
       {shown.length < rows.length && (

@@ -33,7 +33,7 @@ export const StintRow = memo(function StintRow({ driver, stints, stops, lapWidth
   const bars = stints.map((stint) => ({ ...stint, endLap: stint.endLap ?? Math.max(stint.startLap, laps) }));
   const labels = stops.map(({ lap, durationS }) => {
     const text = stopTime.bare(durationS);
-    return { text, centre: lap * lapWidth, width: widthOf(text) };
+    return { text, centre: lap * lapWidth, width: widthOf(text) + space.xs };
   });
   const lefts = spreadLabels(labels, span);
   const parts = [

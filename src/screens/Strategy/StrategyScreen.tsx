@@ -2,7 +2,7 @@ import { useDeferredValue, type ReactElement } from 'react';
 import { ScrollView, View } from 'react-native';
 import { isRacing } from '../../../timing/model/calendar';
 import { useSessionSource } from '../../hooks/useSessionFrame';
-import { useWidth } from '../../hooks/useWidth';
+import { useSize } from '../../hooks/useSize';
 import { contentWidth, strategy as styles } from '../../styles/strategy.styles';
 import { BestSectorsCard } from './BestSectorsCard';
 import { FastestLapsCard } from './FastestLapsCard';
@@ -15,7 +15,7 @@ const TWO_COLUMNS_FROM = 660;
 
 export function StrategyScreen(): ReactElement {
   const racing = isRacing(useSessionSource().header.type);
-  const [paneWidth, onLayout] = useWidth();
+  const [{ width: paneWidth }, measuring] = useSize();
   const measured = paneWidth > 0;
   // What lies below the fold is drawn once the timeline is on screen.
   const settled = useDeferredValue(measured);
@@ -24,7 +24,7 @@ export function StrategyScreen(): ReactElement {
 
   return (
     <ScrollView testID="strategy" tabIndex={0}>
-      <View onLayout={onLayout} style={styles.page}>
+      <View {...measuring} style={styles.page}>
         {measured && <StintTimeline width={width} racing={racing} />}
         {settled && racing && <LapChart width={width} />}
         {settled && (

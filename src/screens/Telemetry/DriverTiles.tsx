@@ -6,8 +6,8 @@ import { Figure } from '../../components/Figure';
 import { TeamStripe } from '../../components/TeamStripe';
 import { Touch } from '../../components/Touch';
 import { Words } from '../../components/Words';
+import { useSize } from '../../hooks/useSize';
 import { useCarSample } from '../../hooks/useTelemetry';
-import { useWidth } from '../../hooks/useWidth';
 import { setPreferences } from '../../store/usePreferencesStore';
 import { telemetry as styles } from '../../styles/telemetry.styles';
 import { isDrsOpen, isStale, NO_READING } from '../../utils/traces';
@@ -60,14 +60,14 @@ interface Props {
 
 export const DriverTiles = memo(function DriverTiles({ drivers, shown, dense }: Props) {
   const { t } = useTranslation('telemetry');
-  const [width, onLayout] = useWidth();
+  const [{ width }, measuring] = useSize();
   // An even number, so that team-mates stay side by side.
   const columns = 2 * Math.max(1, Math.floor(width / NARROWEST_TILE / 2));
   const labels = { neutral: t('neutral'), brake: t('brakeMark'), drs: t('channel.drs') };
 
   return (
     <View style={styles.stack}>
-      <View role="radiogroup" aria-label={t('allCars')} onLayout={onLayout} style={styles.tiles}>
+      <View role="radiogroup" aria-label={t('allCars')} {...measuring} style={styles.tiles}>
         {drivers.map(({ number, code, fullName, teamColour }) => (
           <View key={number} style={[styles.tileSlot, { width: `${100 / columns}%` }]}>
             <Touch

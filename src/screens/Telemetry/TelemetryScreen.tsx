@@ -8,9 +8,12 @@ import { TopicGate } from '../../components/TopicGate';
 import { useEntrants } from '../../hooks/useEntrants';
 import { usePaneLayout } from '../../hooks/usePaneLayout';
 import { useSessionFrame } from '../../hooks/useSessionFrame';
+import { useSize } from '../../hooks/useSize';
 import { useHasDrs } from '../../hooks/useTelemetry';
 import { setPreferences, usePreferencesStore } from '../../store/usePreferencesStore';
+import { frame } from '../../styles/frame.styles';
 import { telemetry as styles } from '../../styles/telemetry.styles';
+import type { Size } from '../../types/map';
 import { DriverReadout } from './DriverReadout';
 import { DriverTiles } from './DriverTiles';
 import { TraceChart } from './TraceChart';
@@ -18,9 +21,8 @@ import { TraceChart } from './TraceChart';
 const WINDOWS_S = [60, 120] as const;
 const TILES_FROM = 600;
 
-function Dashboard(): ReactElement {
+function Dashboard({ width, height }: Size): ReactElement {
   const { t } = useTranslation('telemetry');
-  const [{ width, height }, setSize] = useState({ width: 0, height: 0 });
   const { kind } = usePaneLayout();
   const entrants = useEntrants();
   const hasDrs = useHasDrs();
@@ -34,11 +36,7 @@ function Dashboard(): ReactElement {
 
   const beside = width >= TILES_FROM && width > height;
   return (
-    <ScrollView
-      testID="telemetry"
-      tabIndex={0}
-      onLayout={({ nativeEvent }) => nativeEvent.layout.width > 0 && setSize(nativeEvent.layout)}
-    >
+    <ScrollView testID="telemetry" tabIndex={0}>
       <View style={[styles.page, beside && styles.beside]}>
         <View style={[styles.stack, beside && styles.main]}>
           <View style={styles.controls}>
@@ -68,9 +66,10 @@ function Dashboard(): ReactElement {
 }
 
 export function TelemetryScreen(): ReactElement {
+  const [size, measuring] = useSize();
   return (
-    <TopicGate topic="carData">
-      <Dashboard />
-    </TopicGate>
+    <View style={frame.fill} {...measuring}>
+      <TopicGate topic="carData">{size.width > 0 && <Dashboard {...size} />}</TopicGate>
+    </View>
   );
 }

@@ -1,13 +1,16 @@
-import { memo, useMemo } from 'react';
+import { memo, useCallback, useState } from 'react';
 import { useTranslation } from 'react-i18next';
-import { Animated, View } from 'react-native';
+import { View } from 'react-native';
 import Svg, { G, Path } from 'react-native-svg';
 import type { Driver } from '../../../timing/model/session';
 import { Card } from '../../components/Card';
+import { Sprite } from '../../components/Circuit/Sprite';
+import type { SpriteHandle } from '../../components/Circuit/spriteTypes';
 import { Figure } from '../../components/Figure';
 import { Words } from '../../components/Words';
-import { usePlayheadValue, useTraceSpan } from '../../hooks/useTelemetry';
-import { useWidth } from '../../hooks/useWidth';
+import { useFrames } from '../../hooks/useFrames';
+import { useSize } from '../../hooks/useSize';
+import { useTraceSpan } from '../../hooks/useTelemetry';
 import { TRACE_CAPTION_HEIGHT, telemetry as styles } from '../../styles/telemetry.styles';
 import { palette } from '../../styles/tokens';
 import { CHANNELS, heightScale, tracePaths, type Channel } from '../../utils/traces';
@@ -32,17 +35,14 @@ interface TracesProps {
 /** The drawing sits at its own place on a strip as long as the session, so redrawing never moves it. */
 const SlidingTraces = memo(function SlidingTraces({ car, channels, windowMs, width }: TracesProps) {
   const { fromMs, toMs, samples } = useTraceSpan(car, windowMs);
-  const nowMs = usePlayheadValue();
+  const [strip, setStrip] = useState<SpriteHandle | null>(null);
   const scale = width / windowMs;
-  const slide = useMemo(
-    () => ({ transform: [{ translateX: nowMs.interpolate({ inputRange: [0, windowMs], outputRange: [width, 0] }) }] }),
-    [nowMs, windowMs, width],
-  );
+  useFrames(useCallback((nowMs) => strip?.pose({ x: width - nowMs * scale, y: 0, opacity: 1 }), [strip, width, scale]));
   const left = Math.floor(fromMs * scale);
   const x = (offsetMs: number) => offsetMs * scale - left;
 
   return (
-    <Animated.View style={[styles.strip, slide]}>
+    <Sprite ref={setStrip} width={0} height={0} restless>
       <View style={[styles.drawing, { left }]}>
         <Svg width={Math.ceil(x(toMs))} height={stackHeight(channels)}>
           {channels.map((channel, index) => {
@@ -64,13 +64,13 @@ const SlidingTraces = memo(function SlidingTraces({ car, channels, windowMs, wid
           })}
         </Svg>
       </View>
-    </Animated.View>
+    </Sprite>
   );
 });
 
 export const TraceChart = memo(function TraceChart({ driver, windowS, hasDrs }: Props) {
   const { t } = useTranslation('telemetry');
-  const [width, onLayout] = useWidth();
+  const [{ width }, measuring] = useSize();
   const channels = hasDrs ? CHANNELS : WITHOUT_DRS;
 
   return (
@@ -97,7 +97,7 @@ export const TraceChart = memo(function TraceChart({ driver, windowS, hasDrs }: 
             </View>
           </View>
         ))}
-        <View testID="trace-window" onLayout={onLayout} style={styles.window}>
+        <View testID="trace-window" {...measuring} style={styles.window}>
           {width > 0 && (
             <SlidingTraces car={driver.number} channels={channels} windowMs={windowS * 1000} width={width} />
           )}
