@@ -25,6 +25,10 @@ const UNUSED_PERMISSIONS = [
   'USE_FINGERPRINT',
 ];
 
+/** Routers give out these names, which iOS does not count as local. Nobody can register them. */
+const HOME_DOMAINS = ['lan', 'home', 'home.arpa', 'internal'];
+const PLAIN_HTTP = { NSIncludesSubdomains: true, NSExceptionAllowsInsecureHTTPLoads: true };
+
 const config: ExpoConfig = {
   name: 'Live Timing',
   slug: 'live-f1-timing',
@@ -38,7 +42,10 @@ const config: ExpoConfig = {
     bundleIdentifier: 'app.livetiming',
     supportsTablet: true,
     infoPlist: {
-      NSAppTransportSecurity: { NSAllowsLocalNetworking: true },
+      NSAppTransportSecurity: {
+        NSAllowsLocalNetworking: true,
+        NSExceptionDomains: Object.fromEntries(HOME_DOMAINS.map((domain) => [domain, PLAIN_HTTP])),
+      },
       ...permissionPrompts('en'),
     },
   },

@@ -30,5 +30,7 @@ it('asks iOS for the local network alone, and allows plain HTTP only there', () 
   expect(Object.keys(ios).filter((key) => /Usage|BackgroundModes/.test(key))).toEqual([
     'NSLocalNetworkUsageDescription',
   ]);
-  expect(ios.NSAppTransportSecurity).toEqual({ NSAllowsLocalNetworking: true });
+  const { NSExceptionDomains, ...general } = ios.NSAppTransportSecurity;
+  expect(general).toEqual({ NSAllowsLocalNetworking: true });
+  expect(Object.keys(NSExceptionDomains)).toEqual(['lan', 'home', 'home.arpa', 'internal']);
 });
