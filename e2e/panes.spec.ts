@@ -1,8 +1,9 @@
-import type { Locator } from '@playwright/test';
+import type { Locator, Page } from '@playwright/test';
 import fc from 'fast-check';
 import { readFileSync } from 'node:fs';
 import { join } from 'node:path';
 import { parse } from 'yaml';
+import { CHANNELS, heightScale } from '../src/utils/traces';
 import { FEATURED } from '../stand-in/demo/identity';
 import { formatOffset } from '../timing/feed/streamLines';
 import { inflate, REAL_SESSIONS, SHARED_DATA } from '../timing/testing/sharedData';
@@ -20,6 +21,13 @@ const rowsOf = (card: Locator) =>
   card
     .getByRole('row')
     .evaluateAll((rows) => rows.slice(1).map((row) => [...row.children].map((cell) => cell.textContent!)));
+
+/** Whether the speed trace meets the right edge of its window at this speed. */
+const traceEndsAt = (page: Page, speed: number) =>
+  page.getByTestId('trace-speed').evaluate((trace: SVGPathElement, y) => {
+    const { right } = trace.closest('[data-testid=trace-window]')!.getBoundingClientRect();
+    return trace.isPointInStroke({ x: right - trace.getScreenCTM()!.e, y });
+  }, heightScale(CHANNELS[0]!)(speed));
 
 test('radio plays one clip at a time, and says which are unavailable', async ({ page }) => {
   await page.addInitScript(() => {
@@ -107,6 +115,7 @@ test('telemetry on screen equals the raw samples, and the window is remembered',
     ]);
     if (index === 0) await page.getByTestId('trace-window-120').tap();
     await expect(page.getByRole('img', { name: /last 120 seconds/ })).toBeVisible();
+    await expect.poll(() => traceEndsAt(page, speed)).toBe(throttle !== 104);
   }
 });
 
