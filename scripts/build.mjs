@@ -1,5 +1,6 @@
 import { join, resolve, sep } from 'node:path';
 import { ensureBuilt } from './lib/build.mjs';
+import { mendGlobalGitInstall } from './lib/globalInstall.mjs';
 import { giveUp, ROOT } from './lib/shell.mjs';
 
 const PARTS = ['server', 'web'];
@@ -14,4 +15,7 @@ const needed = event !== 'prepare' || !inCheckout || ['pack', 'publish', 'link']
 if (asked.some((part) => !PARTS.includes(part))) {
   console.log('Usage: npm run build -- [server] [web]\n\nBuilds dist/ where its sources have changed.');
   process.exitCode = asked.includes('--help') ? 0 : 1;
-} else if (needed) await ensureBuilt(...(asked.length > 0 ? asked : PARTS)).catch(giveUp);
+} else if (needed) {
+  await ensureBuilt(...(asked.length > 0 ? asked : PARTS)).catch(giveUp);
+  await mendGlobalGitInstall().catch(giveUp);
+}
