@@ -11,7 +11,7 @@ import type { DecodedPart, EncodedSession, PartJob, SessionFiles } from './decod
 export type PartOutcome = DecodedPart | { failure: { code: FailureCode; message: string } };
 
 /** Nearly all that decoding allocates dies young, so a small nursery saves memory and costs little time. */
-const NURSERY_MB = 6;
+const NURSERY_MB = 3;
 
 /** A thread takes its memory with it when it ends. */
 async function runOnThread(job: PartJob, heapMb: number, signal: AbortSignal): Promise<DecodedPart> {
