@@ -41,6 +41,15 @@ export const SPARE_TIMING_TOPIC = 'TimingDataF1';
 /** A sample further than this from the message that carries it has a broken timestamp. */
 export const MAX_SAMPLE_SKEW_MS = 30_000;
 
+/** Most lists are read whole at each change, so their length is limited. Real ones have under 50 entries. */
+const MOST_ENTRIES = 250;
+const LONGER_LISTS: Partial<Record<FeedTopic, number>> = {
+  SessionData: 2000,
+  LapSeries: Infinity,
+  RaceControlMessages: Infinity,
+  TeamRadio: Infinity,
+};
+
 export interface DecoderOptions {
   type: SessionType;
   /** The UTC time of offset 0. */
@@ -104,7 +113,7 @@ export class FeedDecoder {
     else if (topic === 'CarData.z') context.batch.cars = this.samples(topic, data);
     else if (typeof data !== 'object' || data === null || Array.isArray(data)) this.skipped++;
     else {
-      context.topics.set(topic, mergeDelta(context.topics.get(topic), data));
+      context.topics.set(topic, mergeDelta(context.topics.get(topic), data, LONGER_LISTS[topic] ?? MOST_ENTRIES));
       this.readMerged(topic, fields(data));
     }
   }

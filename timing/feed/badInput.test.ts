@@ -2,7 +2,7 @@ import fc from 'fast-check';
 import { describe, expect, it } from 'vitest';
 import { decodeChunk, encodeChunk } from '../replay/chunk';
 import { Timeline } from '../replay/Timeline';
-import { packed, scriptedStreams, timing, utcAt } from '../testing/feedScript';
+import { packed, scriptedStreams, timing, tyres, utcAt } from '../testing/feedScript';
 import { inflate, timelineOf } from '../testing/sharedData';
 import { FEED_TOPICS, FeedDecoder } from './FeedDecoder';
 import { mergeDelta } from './merge';
@@ -38,6 +38,11 @@ describe('stream files', () => {
     expect(manifest.skippedLines).toBe(4);
     expect(timeline.at(70_000).lines[1]?.gapToLeader).toBe('+2.000');
     expect(timeline.carAt('2', 50_000)?.speed).toBe(200);
+  });
+
+  it('skip and count the lines that would make a list endless', () => {
+    const sets = Array.from({ length: 300 }, (_, set) => tyres(20 + set, 1, { [set]: { TotalLaps: 1 } }));
+    expect(timelineOf(scriptedStreams('Practice 1', sets)).manifest.skippedLines).toBe(50);
   });
 
   it('lose nothing after a line with a stray offset', () => {
@@ -119,6 +124,18 @@ describe('fuzzing', () => {
       },
     );
     fc.assert(property, { seed: 2, numRuns: 300 });
+  });
+
+  it('keeps the other topics whole, whatever bytes land in a stream', () => {
+    const damage = fc.record({ at: fc.nat(), cut: fc.nat(40), put: fc.string({ unit: 'binary' }) });
+    const property = fc.property(fc.constantFrom('TimingData', 'CarData.z'), damage, (topic, { at, cut, put }) => {
+      const whole = streams[topic]!;
+      const damaged = whole.slice(0, at % whole.length) + put + whole.slice((at % whole.length) + cut);
+      const { timeline } = timelineOf({ ...streams, [topic]: damaged });
+      if (topic === 'TimingData') expect(timeline.carAt('2', 50_000)?.speed).toBe(200);
+      else expect(timeline.at(70_000).lines[1]?.gapToLeader).toBe('+2.000');
+    });
+    fc.assert(property, { seed: 4, numRuns: 200 });
   });
 
   it('gives an error or a readable chunk for damaged bytes, and always an error for cut ones', () => {

@@ -12,16 +12,23 @@ export const isSnapshot = (delta: unknown): boolean => isContainer(delta) && del
 
 /**
  * Applies one of the feed's updates, changing `state` where it can, and returns the result.
- * The result shares nothing with `delta`.
+ * The result shares nothing with `delta`. Throws when it nests too deep, or a list outgrows `mostEntries`.
  */
-export function mergeDelta(state: unknown, delta: unknown): unknown {
-  return mergeAtDepth(isSnapshot(delta) ? undefined : state, delta, 0);
+export function mergeDelta(state: unknown, delta: unknown, mostEntries = Infinity): unknown {
+  return mergeAtDepth(isSnapshot(delta) ? undefined : state, delta, 0, mostEntries);
 }
 
-function mergeAtDepth(state: unknown, delta: unknown, depth: number): unknown {
+function checkLength(entries: number, most: number): void {
+  if (entries > most) throw new RangeError(`A list in the feed's data has over ${most} entries`);
+}
+
+function mergeAtDepth(state: unknown, delta: unknown, depth: number, most: number): unknown {
   if (!isContainer(delta)) return delta;
   if (depth >= MAX_NESTING) throw new RangeError(`The feed's data nests deeper than ${MAX_NESTING} levels`);
-  if (Array.isArray(delta)) return delta.map((item) => mergeAtDepth(undefined, item, depth + 1));
+  if (Array.isArray(delta)) {
+    checkLength(delta.length, most);
+    return delta.map((item) => mergeAtDepth(undefined, item, depth + 1, most));
+  }
 
   const target = isContainer(state) ? state : {};
   const list = Array.isArray(target) ? target : null;
@@ -30,7 +37,8 @@ function mergeAtDepth(state: unknown, delta: unknown, depth: number): unknown {
     if (key === '_deleted') {
       if (Array.isArray(value)) for (const gone of value) if (gone !== 'length') delete target[String(gone)];
     } else if (list ? Number(key) < list.length + MAX_LIST_HOLE : key !== '_kf' && key !== '__proto__') {
-      target[key] = isContainer(value) ? mergeAtDepth(target[key], value, depth + 1) : value;
+      if (most < Infinity && target[key] === undefined) checkLength((list ?? Object.keys(target)).length + 1, most);
+      target[key] = isContainer(value) ? mergeAtDepth(target[key], value, depth + 1, most) : value;
     }
   }
   return target;
