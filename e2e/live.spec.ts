@@ -10,8 +10,9 @@ import { dots } from './testing/trackMap';
 
 const JUST_BEFORE_LIGHTS_OUT = '00:03:59';
 const PRACTICE_AT_ANOTHER_CIRCUIT = 90011;
+const LONG_AFTER_MS = 86_400_000;
 
-/** One race runs on the hub through these tests, as it would on a Sunday. Only the last one changes the session. */
+/** One race runs on the hub through these tests, as it would on a Sunday. Only the last two change the session. */
 const test = base.extend<object, { hub: RunningStandIn; relay: RunningRelay }>({
   hub: [
     async ({}, provide) => {
@@ -222,4 +223,13 @@ test('the next session opens by itself, and its new circuit is drawn once a lap 
   await hub.control('live', { key: PRACTICE_AT_ANOTHER_CIRCUIT, fromMs: 60_000, speed: 80 });
   await expect(page.getByTestId('corner-1')).toBeVisible();
   await expect(dots(page).first()).toBeVisible();
+});
+
+test('a session that is over is not live, and its last timing is a tap away', async ({ page, hub }) => {
+  await hub.control('live', { key: FEATURED.sprintQualifying, fromMs: LONG_AFTER_MS });
+  await page.goto('/live');
+  await expect(page.getByTestId('off-air')).toContainText('No session is running');
+  await tap(page, 'show-last-session');
+  await expect(page.getByTestId('mark-ended')).toBeVisible();
+  await expect(page.getByTestId('best-lap').first()).toHaveText(/\d:\d\d\.\d{3}/);
 });

@@ -10,7 +10,8 @@ import type { LiveLimits } from './limits';
 import { Recorder } from './Recorder';
 import type { Recording } from './Recording';
 import { changesNothing } from './Tape';
-import { serialise, tell, type Viewer } from './Viewer';
+import { tell, type Viewer } from './Viewer';
+import { Welcomes } from './Welcomes';
 
 const PUBLIC_TOPICS = [
   'Heartbeat',
@@ -26,6 +27,7 @@ const OFF_AIR_AFTER_MS = 300_000;
 export class Channel {
   private readonly viewers = new Map<Viewer, GatedFeed | undefined>();
   private readonly audience = new Audience();
+  private readonly welcomes = new Welcomes();
   private readonly gated: GatedFeeds;
   private readonly link: HubLink;
   private readonly ticker: NodeJS.Timeout;
@@ -34,8 +36,6 @@ export class Channel {
     onBatch: (batch) => this.send(batch),
     onDoubt: () => this.link.renew(),
   });
-  /** A recent welcome with no gated data, and the batches since: a crowd that joins at once shares them. */
-  private recent: { welcome: Buffer; since: FeedBatch[] } | null = null;
   private hub: HubState = 'connecting';
   /** Something has been sent since the last tick. */
   private flowing = false;
@@ -50,7 +50,12 @@ export class Channel {
   ) {
     const { recorder } = this;
     const onMalformed = () => recorder.skip();
-    this.gated = new GatedFeeds(origin, limits, onMalformed);
+    this.gated = new GatedFeeds({
+      origin,
+      limits,
+      onMalformed,
+      onSent: (tape, batches) => this.welcomes.addGated(tape, batches),
+    });
     this.link = new HubLink(
       { origin, limits, token: null, topics: PUBLIC_TOPICS, expectsData: () => recorder.recording?.streaming ?? false },
       {
@@ -89,11 +94,7 @@ export class Channel {
     if (joined) tell([viewer], { type: 'access', access: typeof joined === 'object' ? joined.access : joined });
     tell([viewer], this.status());
     const { recording } = this.recorder;
-    if (!recording) return;
-    if (feed?.tape?.blank === false) return tell([viewer], recording.welcomeFor(feed.tape));
-    const { welcome, since } = (this.recent ??= { welcome: serialise(recording.welcomeFor(undefined)), since: [] });
-    viewer.write(welcome);
-    if (since.length > 0) tell([viewer], { type: 'batches', batches: since });
+    if (recording) this.welcomes.greet(viewer, recording, feed?.tape);
   }
 
   leave(viewer: Viewer): void {
@@ -139,7 +140,7 @@ export class Channel {
   private tick(): void {
     const { flowing, toldStreaming } = this;
     this.flowing = false;
-    this.recent = null;
+    this.welcomes.forget();
     this.gated.tick();
     // While updates flow they are the sign of life, and a round of statuses would only hold them up.
     if (flowing && toldStreaming === this.onAir?.streaming) return;
@@ -154,7 +155,7 @@ export class Channel {
   }
 
   private welcomeAll(recording: Recording): void {
-    this.recent = null;
+    this.welcomes.forget();
     this.gated.follow(recording);
     this.tellStatus();
     // Every token's tape is still empty.
@@ -163,7 +164,7 @@ export class Channel {
 
   private send(batch: FeedBatch): void {
     this.flowing ||= !changesNothing(batch);
-    this.recent?.since.push(batch);
+    this.welcomes.addPublic(batch);
     this.audience.send(batch);
   }
 }

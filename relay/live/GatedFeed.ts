@@ -13,12 +13,11 @@ export const SUBSCRIBER_TOPICS = ['Position.z', 'CarData.z', 'ChampionshipPredic
 /** The heartbeat keeps the link alive for a free account, which gets little else. */
 const TOPICS = [...SUBSCRIBER_TOPICS, 'TeamRadio', 'SessionInfo', 'Heartbeat'];
 
-interface GatedHub {
+export interface GatedHub {
   origin: string;
   limits: LiveLimits;
   onMalformed(): void;
-  /** Takes a turn at opening a connection, if one is left. */
-  takeTurn(): boolean;
+  onSent(tape: Tape, batches: FeedBatch[]): void;
 }
 
 /** What one token opens, for the viewers who sent that token and nobody else. */
@@ -32,7 +31,11 @@ export class GatedFeed {
   private link: HubLink | null = null;
   private recording: Recording | null = null;
 
-  constructor(private readonly hub: GatedHub) {}
+  constructor(
+    private readonly hub: GatedHub,
+    /** Takes a turn at opening a connection, if one is left. */
+    private readonly takeTurn: () => boolean,
+  ) {}
 
   /** Nobody is watching with a token that still stands. */
   get idle(): boolean {
@@ -85,8 +88,8 @@ export class GatedFeed {
 
   private connect(): void {
     const { token, recording, tape } = this;
-    const { origin, limits, onMalformed, takeTurn } = this.hub;
-    if (this.link || !token || !recording || !tape || !takeTurn()) return;
+    const { origin, limits, onMalformed } = this.hub;
+    if (this.link || !token || !recording || !tape || !this.takeTurn()) return;
     // The two connections do not change session at the same instant.
     let sessionKey: unknown;
     const inStep = () => sessionKey === recording.session.key;
@@ -96,14 +99,14 @@ export class GatedFeed {
       {
         onSnapshot: (topics) => {
           sessionKey = fields(topics.SessionInfo).Key;
-          if (inStep()) this.send(tape.readSnapshot(topics, tape.clock.moveTo(snapshotUtc(topics))));
+          if (inStep()) this.send(tape, tape.readSnapshot(topics, tape.clock.moveTo(snapshotUtc(topics))));
           // Without the rights, a topic is not refused: it just never comes.
           this.announce(SUBSCRIBER_TOPICS.some((topic) => topics[topic]) ? 'granted' : 'withheld');
         },
         onUpdate: (topic, data, utcMs) => {
           if (topic === 'SessionInfo') sessionKey = fields(data).Key ?? sessionKey;
           if (topic === 'Heartbeat' || !inStep()) return;
-          this.send([tape.read(topic, data, tape.clock.stamp(utcMs))]);
+          this.send(tape, [tape.read(topic, data, tape.clock.stamp(utcMs))]);
           if (SUBSCRIBER_TOPICS.includes(topic)) this.announce('granted');
         },
         onMalformed,
@@ -113,8 +116,10 @@ export class GatedFeed {
   }
 
   /** Samples and journal entries carry their own times. Only the public feed moves a viewer's timeline on. */
-  private send(read: FeedBatch[]): void {
+  private send(tape: Tape, read: FeedBatch[]): void {
     const batches = read.filter((batch) => !changesNothing(batch)).map((batch) => ({ ...batch, offsetMs: 0 }));
-    if (batches.length > 0) tell(this.viewers, { type: 'batches', batches });
+    if (batches.length === 0) return;
+    tell(this.viewers, { type: 'batches', batches });
+    this.hub.onSent(tape, batches);
   }
 }

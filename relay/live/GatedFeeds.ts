@@ -2,8 +2,7 @@ import { createHash } from 'node:crypto';
 import type { Access } from '../../timing/live/protocol';
 import { readToken } from '../../timing/live/token';
 import { tokenMayGo } from '../access/tokenRoute';
-import { GatedFeed } from './GatedFeed';
-import type { LiveLimits } from './limits';
+import { GatedFeed, type GatedHub } from './GatedFeed';
 import type { Recording } from './Recording';
 import type { Viewer } from './Viewer';
 
@@ -16,17 +15,13 @@ export class GatedFeeds {
   /** Connections opened lately. An app stuck in a loop must not get the relay's address blocked. */
   private turnsTaken = 0;
 
-  constructor(
-    private readonly origin: string,
-    private readonly limits: LiveLimits,
-    private readonly onMalformed: () => void,
-  ) {}
+  constructor(private readonly hub: GatedHub) {}
 
   /** The viewer's feed, or why there is none. */
   join(viewer: Viewer, sent: string): GatedFeed | Access {
     const { token } = readToken(sent, Date.now());
     if (!token) return 'refused';
-    if (!tokenMayGo(sent, this.origin)) return 'misplaced';
+    if (!tokenMayGo(sent, this.hub.origin)) return 'misplaced';
     const feed = this.find(sent) ?? this.open(digestOf(sent));
     feed?.join(viewer, token);
     return feed ?? 'tooManyAccounts';
@@ -50,19 +45,18 @@ export class GatedFeeds {
   }
 
   private readonly takeTurn = (): boolean => {
-    if (this.turnsTaken >= this.limits.tokenBurst) return false;
+    if (this.turnsTaken >= this.hub.limits.tokenBurst) return false;
     this.turnsTaken++;
     return true;
   };
 
   private open(digest: string): GatedFeed | undefined {
-    if (this.feeds.size >= this.limits.tokens) {
+    if (this.feeds.size >= this.hub.limits.tokens) {
       const idle = [...this.feeds].find(([, feed]) => feed.idle);
       if (!idle) return undefined;
       this.feeds.delete(idle[0]);
     }
-    const { origin, limits, onMalformed, takeTurn } = this;
-    const feed = new GatedFeed({ origin, limits, onMalformed, takeTurn });
+    const feed = new GatedFeed(this.hub, this.takeTurn);
     feed.follow(this.recording);
     this.feeds.set(digest, feed);
     return feed;

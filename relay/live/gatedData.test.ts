@@ -6,6 +6,7 @@ import { join } from 'node:path';
 import { describe, expect, it, onTestFinished, vi } from 'vitest';
 import { DEMO_YEAR, FEATURED } from '../../stand-in/demo/identity';
 import { issueToken } from '../../stand-in/tokens';
+import { chunkIndexAt } from '../../timing/replay/chunk';
 import { startRelay } from '../server';
 import { HubLink } from './HubLink';
 import { LIVE_LIMITS } from './limits';
@@ -33,6 +34,27 @@ describe("a subscriber's data", () => {
     expect((await tablet.fetchChunk(1)).positions.times.length).toBeGreaterThan(100);
     expect((await neighbour.fetchChunk(1)).positions.times).toEqual([]);
     expect(await phone.gatedItems()).toBeGreaterThan(1000);
+  });
+
+  it('is in the welcome that viewers with its token share, and in no other', async () => {
+    const { play, watch } = await startRig({ tickMs: 3_600_000 }, RUNNING);
+    const token = paid();
+    const phone = await watch(token);
+    await settled(phone);
+    await until(() => phone.copy.timeline.positionedCars(0).length > 0);
+    const welcomeOf = ({ messages }) => messages.find(({ type }) => type === 'welcome');
+    const welcome = welcomeOf(await watch(token));
+    const nextMinute = chunkIndexAt(welcome.durationMs) + 1;
+    const samples = ({ copy }, minute = nextMinute) => copy.timeline.getChunk(minute)?.positions.times;
+    await play(150);
+    await until(() => samples(phone, nextMinute + 1)?.length);
+
+    const [tablet, lateFan] = [await watch(token), await watch()];
+    await until(() => samples(tablet) && samples(lateFan));
+    expect(welcomeOf(tablet)).toEqual(welcome);
+    expect(samples(tablet).length).toBeGreaterThan(100);
+    expect(samples(tablet)).toEqual(samples(phone));
+    expect(await lateFan.gatedItems()).toBe(0);
   });
 
   it('stops coming when its last viewer leaves, and is still there on return', async () => {

@@ -27,7 +27,7 @@ export async function startLiveRelay(hubOrigin: string, limits: Partial<LiveLimi
   return { origin, logged, watch: (token?: string) => new TestViewer(origin, token).welcomed() };
 }
 
-/** A stand-in whose session stands still until `pass` moves it on, so that a slow machine changes nothing. */
+/** A stand-in whose session moves only with the fake clock: by `pass`, and by two seconds at each poll of `until`. */
 export async function startHeldHub({ live, ...options }: StandInOptions = {}) {
   // Just short of a whole second, at which a token can expire.
   vi.useFakeTimers({ toFake: ['Date'], now: new Date().setMilliseconds(900) });
