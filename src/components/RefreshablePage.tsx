@@ -1,6 +1,6 @@
 import { useState, type ReactElement, type ReactNode } from 'react';
-import { RefreshControl, ScrollView } from 'react-native';
-import { useWidth } from '../hooks/useWidth';
+import { RefreshControl, ScrollView, View } from 'react-native';
+import { useSize } from '../hooks/useSize';
 import { season, TWO_COLUMNS_FROM } from '../styles/season.styles';
 import { palette } from '../styles/tokens';
 
@@ -12,20 +12,21 @@ interface Props {
 
 /** A scrolling page that is pulled to refresh, and tells its content whether two columns fit. */
 export function RefreshablePage({ testID, onRefresh, children }: Props): ReactElement {
-  const [width, onLayout] = useWidth();
+  const [{ width }, measuring] = useSize();
   const [refreshing, setRefreshing] = useState(false);
   const refresh = (): void => {
     setRefreshing(true);
     void onRefresh().finally(() => setRefreshing(false));
   };
   return (
-    <ScrollView
-      testID={testID}
-      onLayout={onLayout}
-      contentContainerStyle={season.page}
-      refreshControl={<RefreshControl refreshing={refreshing} onRefresh={refresh} tintColor={palette.lime} />}
-    >
-      {width > 0 && children({ wide: width >= TWO_COLUMNS_FROM, refreshing, refresh })}
-    </ScrollView>
+    <View {...measuring} style={season.grow}>
+      <ScrollView
+        testID={testID}
+        contentContainerStyle={season.page}
+        refreshControl={<RefreshControl refreshing={refreshing} onRefresh={refresh} tintColor={palette.lime} />}
+      >
+        {width > 0 && children({ wide: width >= TWO_COLUMNS_FROM, refreshing, refresh })}
+      </ScrollView>
+    </View>
   );
 }

@@ -1,3 +1,4 @@
+import type { TFunction } from 'i18next';
 import { isTesting, type Meeting, type Session } from '../../timing/model/calendar';
 import type { Wording } from '../i18n/wording';
 
@@ -40,6 +41,13 @@ export function nextUp(meetings: readonly Meeting[], nowMs: number): NextUp | nu
     }
   }
   return null;
+}
+
+/** The session and its time, or only the weekend's days. */
+export function whenNext({ meeting, session }: NextUp, wording: Wording, t: TFunction<'season'>): string {
+  return session
+    ? `${wording.sessionName(session.name)} · ${wording.date(session.start, SESSION_TIME)}`
+    : t('next.unconfirmed', { days: meetingDays(meeting, wording) });
 }
 
 /** `d:hh:mm:ss`. */

@@ -1,4 +1,4 @@
-import type { ReactElement } from 'react';
+import { memo, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 import { isQualifying, isRacing, type SessionType } from '../../../timing/model/calendar';
@@ -38,7 +38,7 @@ function PartTimes({ row, rows, type }: Props & { row: Classified }): ReactEleme
   );
 }
 
-export function ClassificationTable({ rows, type }: Props): ReactElement {
+export const ClassificationTable = memo(function ClassificationTable({ rows, type }: Props): ReactElement {
   const { t } = useTranslation('grandPrix');
   const wording = useWording();
   const racing = isRacing(type);
@@ -115,4 +115,4 @@ export function ClassificationTable({ rows, type }: Props): ReactElement {
       ))}
     </View>
   );
-}
+});

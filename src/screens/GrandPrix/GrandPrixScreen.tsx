@@ -73,7 +73,7 @@ export function GrandPrixScreen({ route, navigation }: SeasonStackProps<'GrandPr
                       first={at === 0}
                       last={at === sessions.length - 1}
                       chosen={session === chosen}
-                      onChoose={() => setChosenStart(session.start)}
+                      onChoose={setChosenStart}
                     />
                   ))}
                 </View>

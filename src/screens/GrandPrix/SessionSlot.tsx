@@ -1,4 +1,4 @@
-import type { ReactElement } from 'react';
+import { memo, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 import type { SeasonId, Session, SessionStatus } from '../../../timing/model/calendar';
@@ -26,11 +26,18 @@ interface Props {
   first: boolean;
   last: boolean;
   chosen: boolean;
-  onChoose: () => void;
+  onChoose: (start: string) => void;
 }
 
 /** One session on the weekend's rail. */
-export function SessionSlot({ year, session, first, last, chosen, onChoose }: Props): ReactElement {
+export const SessionSlot = memo(function SessionSlot({
+  year,
+  session,
+  first,
+  last,
+  chosen,
+  onChoose,
+}: Props): ReactElement {
   const { t } = useTranslation(['grandPrix', 'common']);
   const wording = useWording();
   const watch = useWatch();
@@ -46,7 +53,12 @@ export function SessionSlot({ year, session, first, last, chosen, onChoose }: Pr
         <View style={[styles.railLine, last && styles.railEnd]} />
       </View>
       <View style={[styles.slotCard, chosen && styles.chosen]}>
-        <Touch testID={`choose-${key}`} aria-expanded={chosen} onPress={onChoose} style={styles.slotText}>
+        <Touch
+          testID={`choose-${key}`}
+          aria-expanded={chosen}
+          onPress={() => onChoose(session.start)}
+          style={styles.slotText}
+        >
           <Words size="body" bold tone={status === 'unavailable' ? 'ash' : 'chalk'}>
             {name}
           </Words>
@@ -74,4 +86,4 @@ export function SessionSlot({ year, session, first, last, chosen, onChoose }: Pr
       </View>
     </View>
   );
-}
+});

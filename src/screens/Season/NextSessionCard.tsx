@@ -13,7 +13,7 @@ import { useWallClock } from '../../hooks/useWallClock';
 import { useWatch } from '../../hooks/useWatch';
 import { useWording } from '../../hooks/useWording';
 import { season as styles } from '../../styles/season.styles';
-import { formatCountdown, meetingDays, nextUp, SESSION_TIME, type NextUp } from '../../utils/calendarDays';
+import { formatCountdown, nextUp, whenNext, type NextUp } from '../../utils/calendarDays';
 
 const LAST_HOUR_MS = 3_600_000;
 const UNITS = ['days', 'hours', 'minutes', 'seconds'] as const;
@@ -46,29 +46,27 @@ function Countdown({ leftMs }: { leftMs: number }): ReactElement {
   );
 }
 
-function StartsIn({ next: { meeting, session, startMs }, nowMs }: { next: NextUp; nowMs: number }): ReactElement {
+function StartsIn({ next, nowMs }: { next: NextUp; nowMs: number }): ReactElement {
   const { t } = useTranslation('season');
   const wording = useWording();
-  const leftMs = startMs - nowMs;
+  const leftMs = next.startMs - nowMs;
   return (
     <>
       <Words size="caption" tone="ash" caps bold>
         {t('next.caption')}
       </Words>
       <Words size="heading" bold style={styles.centred}>
-        {wording.meetingName(meeting.name)}
+        {wording.meetingName(next.meeting.name)}
       </Words>
       {leftMs > 0 ? (
         <Countdown leftMs={leftMs} />
       ) : (
         <Words size="title" tone="sky" bold style={styles.centred}>
-          {session ? t('next.due') : t('next.thisWeekend')}
+          {next.session ? t('next.due') : t('next.thisWeekend')}
         </Words>
       )}
       <Words tone="mist" style={styles.centred}>
-        {session
-          ? `${wording.sessionName(session.name)} · ${wording.date(session.start, SESSION_TIME)}`
-          : t('next.unconfirmed', { days: meetingDays(meeting, wording) })}
+        {whenNext(next, wording, t)}
       </Words>
     </>
   );

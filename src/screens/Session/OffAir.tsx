@@ -13,7 +13,7 @@ import { useWording } from '../../hooks/useWording';
 import { LiveSession } from '../../services/LiveSession';
 import { useLiveStore } from '../../store/useLiveStore';
 import { offAir } from '../../styles/live.styles';
-import { meetingDays, nextUp, SESSION_TIME } from '../../utils/calendarDays';
+import { nextUp, whenNext } from '../../utils/calendarDays';
 
 export function DemoButton(): ReactElement {
   const { t } = useTranslation('live');
@@ -53,11 +53,8 @@ function NextOnAir(): ReactNode {
   const nowMs = useWallClock();
   const next = nextUp(useSeason(new Date(nowMs).getFullYear()).data?.meetings ?? [], nowMs);
   if (!next) return null;
-  const { meeting, session } = next;
-  const when = session
-    ? `${wording.sessionName(session.name)} · ${wording.date(session.start, SESSION_TIME)}`
-    : t('next.unconfirmed', { days: meetingDays(meeting, wording) });
-  return <Billing testID="next-on-air" caption={t('next.caption')} meetingName={meeting.name} detail={when} />;
+  const when = whenNext(next, wording, t);
+  return <Billing testID="next-on-air" caption={t('next.caption')} meetingName={next.meeting.name} detail={when} />;
 }
 
 /** Between sessions: when the next one is, and the last one's timing for as long as the hub carries it. */

@@ -4,7 +4,7 @@ import { useTranslation } from 'react-i18next';
 import { Pressable, View } from 'react-native';
 import Svg, { Circle, G, Line, Polyline, Text } from 'react-native-svg';
 import type { Standing } from '../../../../timing/results/standings';
-import { useWidth } from '../../../hooks/useWidth';
+import { useSize } from '../../../hooks/useSize';
 import { chart as styles } from '../../../styles/standings.styles';
 import { mono, palette, typeScale } from '../../../styles/tokens';
 import { spreadLabels, type ChartColumn } from './chartLayout';
@@ -32,7 +32,7 @@ interface Props {
 export function PointsChart({ rows, columns, read, onPoint }: Props): ReactElement {
   const { t } = useTranslation('standings');
   const words = useStandingsWording();
-  const [width, onLayout] = useWidth();
+  const [{ width }, measuring] = useSize();
   const height = Math.max(MIN_HEIGHT, rows.length * LABEL_HEIGHT + MARGIN.top + MARGIN.bottom);
   const names = rows.map(({ id }) => shortName(id));
   const right = width - 12 - Math.max(3, ...names.map(({ length }) => length)) * CHARACTER_WIDTH;
@@ -53,7 +53,7 @@ export function PointsChart({ rows, columns, read, onPoint }: Props): ReactEleme
       role="img"
       aria-label={t('chart.summary', { summary })}
       testID="points-chart"
-      onLayout={onLayout}
+      {...measuring}
       style={{ height }}
     >
       {width > 0 && (
