@@ -1,6 +1,6 @@
 import { useEffect, useState } from 'react';
 
-const FRAMES_FIRST = 3;
+const FRAMES_FIRST = 5;
 
 /** False for a view's first frames, so that what matters more is on screen before the rest is built. */
 export function useAfterPaint(): boolean {

@@ -6,6 +6,7 @@ import { failureCodeOf } from './relayHttp';
 
 /** Of session time, so that an update brings as few changes at 4x as at 1x, and no frame has a backlog to draw. */
 const PUBLISH_EVERY_MS = 100;
+const SLOW_PUBLISH_EVERY_MS = 1_000;
 /** A longer wait between frames means that the app was in the background, where a replay stands still. */
 const LONGEST_FRAME_MS = 2_000;
 
@@ -17,12 +18,13 @@ let waiting: { toMs: number; jump: boolean } | null = null;
 let frameRequest: number | null = null;
 let lastFrameAt = 0;
 let publishedAt = 0;
+let slowPublishedAt = 0;
 
 const wholeSeconds = (ms: number) => Math.floor(ms / 1000) * 1000;
 const targetMs = () => waiting?.toMs ?? playhead.offsetMs;
 
 function goTo(wantedMs: number, { jump = false, publish = true } = {}): void {
-  const { source, buffering, seeks } = getState();
+  const { source, playing, buffering, seeks, slowState } = getState();
   if (!source || !chunks) return;
   const toMs = Math.max(0, Math.min(wantedMs, source.ceilingMs()));
   const positionMs = wholeSeconds(toMs);
@@ -36,8 +38,12 @@ function goTo(wantedMs: number, { jump = false, publish = true } = {}): void {
   waiting = null;
   movePlayhead(toMs);
   if (!publish && !buffering) return;
+  const state = source.timeline.at(toMs);
+  const slowIsDue = jumped || !playing || lastFrameAt - slowPublishedAt >= SLOW_PUBLISH_EVERY_MS;
+  if (slowIsDue) slowPublishedAt = lastFrameAt;
   setState({
-    state: source.timeline.at(toMs),
+    state,
+    slowState: slowIsDue ? state : slowState,
     positionMs,
     buffering: false,
     failure: null,
@@ -64,7 +70,7 @@ function onAnimationFrame(): void {
   const publish = ended || (now - publishedAt) * speed >= PUBLISH_EVERY_MS;
   if (publish) publishedAt = now;
   goTo(toMs, { publish, jump: elapsedMs > LONGEST_FRAME_MS });
-  if (ended) setState({ playing: false });
+  if (ended) player.pause();
   else if (atCeiling && speed !== 1) setState({ speed: 1 });
 }
 
@@ -94,7 +100,7 @@ export const player = {
     chunks?.close();
     chunks = null;
     waiting = null;
-    setState({ source: null, state: null, playing: false, speed: 1, buffering: false, failure: null });
+    setState({ source: null, state: null, slowState: null, playing: false, speed: 1, buffering: false, failure: null });
   },
 
   /** For a live source whose topics, locks or timeline change. The playhead stays where it is. */

@@ -7,6 +7,8 @@ interface ReplayStore {
   source: SessionSource | null;
   /** The session at the playhead, about ten times in each of its seconds. Null until the first chunk is in. */
   state: SessionState | null;
+  /** The same once a second and after a jump, which is enough for a pane that is out of sight. */
+  slowState: SessionState | null;
   playing: boolean;
   speed: Speed;
   /** The playhead is held until a chunk arrives. */
@@ -25,6 +27,7 @@ interface ReplayStore {
 export const useReplayStore = create<ReplayStore>(() => ({
   source: null,
   state: null,
+  slowState: null,
   playing: false,
   speed: 1,
   buffering: false,

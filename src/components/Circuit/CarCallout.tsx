@@ -2,7 +2,6 @@ import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 import { useSessionFrame, useSessionSource } from '../../hooks/useSessionFrame';
-import { usePaneVisible } from '../../hooks/usePaneVisible';
 import { useWording } from '../../hooks/useWording';
 import { palette, radii, space } from '../../styles/tokens';
 import { Figure } from '../Figure';
@@ -27,8 +26,7 @@ function Reading({ caption, value, testID }: { caption: string; value: string; t
 function Speed({ car }: { car: string }): ReactElement {
   const { t } = useTranslation('track');
   const { timeline } = useSessionSource();
-  const visible = usePaneVisible();
-  const speed = useSessionFrame(({ offsetMs }) => (visible ? timeline.carAt(car, offsetMs)?.speed : undefined));
+  const speed = useSessionFrame(({ offsetMs }) => timeline.carAt(car, offsetMs)?.speed);
   return <Reading testID="callout-speed" caption={t('callout.speed')} value={String(speed ?? '')} />;
 }
 
