@@ -31,8 +31,9 @@ export const transport = StyleSheet.create({
 
   chips: { flex: 1 },
   chip: { justifyContent: 'center', paddingHorizontal: 2, borderRadius: radii.segmented },
+  chipLabel: { fontWeight: '500' },
   chipFace: {
-    paddingHorizontal: space.sm + 2,
+    paddingHorizontal: space.sm,
     paddingVertical: space.sm,
     borderRadius: radii.segmented,
     backgroundColor: palette.lifted,

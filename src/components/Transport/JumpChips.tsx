@@ -14,7 +14,7 @@ function Chip({ label, testID, onPress }: { label: string; testID: string; onPre
   return (
     <Touch testID={testID} onPress={onPress} style={transport.chip}>
       <View style={transport.chipFace}>
-        <Words size="caption" bold numberOfLines={1}>
+        <Words size="caption" numberOfLines={1} style={transport.chipLabel}>
           {label}
         </Words>
       </View>

@@ -46,7 +46,7 @@ function TrackFlag(): ReactElement {
         aria-live="polite"
         bold
         tone={filled ? 'night' : tone}
-        numberOfLines={1}
+        numberOfLines={2}
         style={styles.flagLabel}
       >
         {label}
@@ -63,7 +63,7 @@ function Progress(): ReactElement | null {
   const totalLaps = useSessionFrame(({ clock }) => clock.totalLaps);
   const written = part ? partName({ t, type }, part) : lap && t(totalLaps ? 'lapOf' : 'lap', { lap, totalLaps });
   return written ? (
-    <Figure testID="status-lap" size="body" bold>
+    <Figure testID="status-lap" size="body" bold style={styles.whole}>
       {written}
     </Figure>
   ) : null;
@@ -133,8 +133,9 @@ const styles = StyleSheet.create({
     borderWidth: 1,
     borderRadius: radii.button,
   },
-  flagLabel: { flexShrink: 1 },
+  flagLabel: { flexShrink: 1, lineHeight: 16 },
   spacer: { flexGrow: 1, marginHorizontal: -space.xs },
+  whole: { flexShrink: 0 },
   toBeat: { alignItems: 'flex-end' },
   tight: { lineHeight: 15 },
 });

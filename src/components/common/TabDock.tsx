@@ -1,6 +1,6 @@
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
-import { StyleSheet, View } from 'react-native';
+import { StyleSheet, useWindowDimensions, View } from 'react-native';
 import { palette, space } from '../../styles/tokens';
 import type { TabName } from '../../types/routes';
 import { Glyph, type GlyphName } from '../Glyph';
@@ -14,6 +14,9 @@ const TABS: [TabName, GlyphName][] = [
   ['telemetry', 'pulse-outline'],
 ];
 
+/** In a narrower top bar, the icons would take the title's room. */
+const ROOMY_WIDTH = 900;
+
 interface Props {
   current: TabName;
   onSelect: (tab: TabName) => void;
@@ -23,6 +26,7 @@ interface Props {
 
 export function TabDock({ current, onSelect, inline }: Props): ReactElement {
   const { t } = useTranslation();
+  const tight = useWindowDimensions().width < ROOMY_WIDTH && inline;
   return (
     <View role="tablist" style={[styles.row, !inline && styles.dock]}>
       {TABS.map(([name, icon]) => {
@@ -34,9 +38,9 @@ export function TabDock({ current, onSelect, inline }: Props): ReactElement {
             aria-selected={chosen}
             testID={`tab-${name}`}
             onPress={() => onSelect(name)}
-            style={inline ? [styles.inlineTab, chosen && styles.inlineChosen] : styles.tab}
+            style={inline ? [styles.inlineTab, tight && styles.tightTab, chosen && styles.inlineChosen] : styles.tab}
           >
-            <Glyph name={icon} size={inline ? 18 : 24} tone={chosen ? 'sky' : 'ash'} />
+            {!tight && <Glyph name={icon} size={inline ? 18 : 24} tone={chosen ? 'sky' : 'ash'} />}
             <Words
               size={inline ? 'detail' : 'caption'}
               tone={chosen ? 'sky' : 'ash'}
@@ -64,5 +68,6 @@ const styles = StyleSheet.create({
     borderBottomWidth: 3,
     borderBottomColor: 'transparent',
   },
+  tightTab: { paddingHorizontal: space.sm },
   inlineChosen: { borderBottomColor: palette.sky },
 });
