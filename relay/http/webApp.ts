@@ -7,7 +7,7 @@ import { IMMUTABLE } from './send';
 
 const HAS_CONTENT_HASH = /[.-][\da-f]{32}\./;
 
-export const hasWebApp = (folder: string): boolean => existsSync(join(folder, 'index.html'));
+const hasWebApp = (folder: string): boolean => existsSync(join(folder, 'index.html'));
 
 /** Serves the exported web app. Any address that is neither a file nor a call is one of its links. */
 export async function serveWebApp(app: FastifyInstance, folder: string): Promise<void> {

@@ -14,6 +14,7 @@ const LENGTH_BYTES = 4;
 /** Leaves one of Node's four helper threads to other requests' files. */
 const COMPRESSING_AT_ONCE = 3;
 
+/** What a session was prepared from, which tells when to prepare it again. */
 const provenanceSchema = z.object({
   build: z.string(),
   preparedAt: z.number(),
@@ -23,8 +24,6 @@ const provenanceSchema = z.object({
   missing: z.array(z.string()),
   generating: z.boolean(),
 });
-/** What a session was prepared from, which tells when to prepare it again. */
-export type Provenance = z.infer<typeof provenanceSchema>;
 
 const headSchema = z.object({
   fileVersion: z.literal(FILE_VERSION),

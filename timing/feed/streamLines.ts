@@ -1,5 +1,5 @@
 /** Eight times a nine-hour test day. */
-export const MAX_OFFSET_MS = 72 * 3_600_000;
+const MAX_OFFSET_MS = 72 * 3_600_000;
 /** The longest real lines, which state a whole topic, have under 50,000 characters. */
 const MAX_LINE_LENGTH = 1_000_000;
 

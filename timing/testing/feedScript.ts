@@ -2,7 +2,7 @@ import { deflateRawSync } from 'node:zlib';
 import { formatOffset } from '../feed/streamLines';
 import { timelineOf } from './sharedData';
 
-export const ZERO_UTC = Date.parse('2026-05-03T12:00:00Z');
+const ZERO_UTC = Date.parse('2026-05-03T12:00:00Z');
 export const utcAt = (seconds: number) => new Date(ZERO_UTC + seconds * 1000).toISOString();
 export const packed = (payload: unknown) => deflateRawSync(JSON.stringify(payload)).toString('base64');
 
