@@ -1,5 +1,6 @@
 import type { Page } from '@playwright/test';
 import { FEATURED } from '../stand-in/demo/identity';
+import { clippedTexts } from './testing/clipping';
 import { expect, PHONE, test } from './testing/fixtures';
 import { touchDrag } from './testing/touch';
 
@@ -126,5 +127,15 @@ test('a desktop shows every tab beside the session, in one window', async ({ pag
       }
     }
     await expect(page.getByTestId(/^telemetry-tile-/).last()).toBeInViewport();
+  }
+
+  await page
+    .getByTestId(/^telemetry-tile-/)
+    .first()
+    .click();
+  for (const width of [1280, 1024]) {
+    await page.setViewportSize({ width, height: 720 });
+    await expect(page.getByTestId('session-pager')).toHaveCount(width === 1024 ? 1 : 0);
+    await expect.poll(() => clippedTexts(page)).toEqual([]);
   }
 });

@@ -1,5 +1,4 @@
 import { useMemo } from 'react';
-import { useShallow } from 'zustand/react/shallow';
 import type { CarSample } from '../../timing/model/session';
 import type { Timeline } from '../../timing/replay/Timeline';
 import { useReplayStore } from '../store/useReplayStore';
@@ -14,7 +13,8 @@ const LIVE_STRIDE_MS = 250;
 /** A car's newest sample at the playhead; null while it sends none. */
 export function useCarSample(car: string): CarSample | null {
   const { timeline } = useSessionSource();
-  return useSessionFrame(useShallow(({ offsetMs }) => timeline.carAt(car, offsetMs)));
+  const sampledAtMs = useSessionFrame(({ offsetMs }) => timeline.carAt(car, offsetMs)?.offsetMs);
+  return sampledAtMs === undefined ? null : timeline.carAt(car, sampledAtMs);
 }
 
 /** Remembered, so that a hole in the feed does not take the DRS trace away. */

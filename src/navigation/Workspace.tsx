@@ -73,7 +73,8 @@ export function Workspace({ tab, onSelectTab, screens }: Props): ReactElement {
   const tabsOnTop = desktop || (layout.short && sessionShown);
   const firstShown = halves !== null || beside || onSession;
   const secondShown = halves !== null || beside || !onSession;
-  const thirdColumn = desktop && layout.thirdColumn;
+  const room = desktop && !onSession ? layout.room : null;
+  const thirdColumn = room === 'thirdColumn';
 
   const dock = <TabDock current={tab} onSelect={onSelectTab} inline={tabsOnTop} />;
   const head = (
@@ -124,17 +125,17 @@ export function Workspace({ tab, onSelectTab, screens }: Props): ReactElement {
           <View style={[frame.fill, thirdColumn && frame.row]}>
             {beside && (
               <Pane visible={desktop || onSession} style={desktop || onSession ? frame.fill : frame.hidden}>
-                {stacked ? (
+                {stacked || room === 'pages' ? (
                   <SessionPager pages={LOWER_PAGES} />
                 ) : (
-                  <TrackAndControl across={desktop && !onSession && !thirdColumn} />
+                  <TrackAndControl across={room === 'across'} />
                 )}
               </Pane>
             )}
             <View
               style={[
                 onSession && (open || !halves) ? frame.hidden : frame.fill,
-                desktop && open && (thirdColumn ? frame.ruleLeft : [frame.larger, frame.ruleTop]),
+                desktop && open && (thirdColumn ? frame.ruleLeft : [room === 'across' && frame.larger, frame.ruleTop]),
               ]}
             >
               <Pane

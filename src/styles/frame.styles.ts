@@ -16,6 +16,8 @@ export const frame = StyleSheet.create({
   ruleTop: { borderTopWidth: 1, borderTopColor: palette.rule },
   larger: { flex: 1.6 },
   double: { flex: 2 },
+  /** No narrower than the chosen car's figures and the 2D/3D switch. */
+  narrowTrack: { flex: 1, minWidth: 344 },
   statusRow: { flexDirection: 'row', backgroundColor: palette.panel },
   statusCell: { flex: 1, justifyContent: 'center' },
   homeBar: { backgroundColor: palette.panel },

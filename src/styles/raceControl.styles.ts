@@ -7,9 +7,9 @@ const disc = (size: number) =>
 
 export const raceControl = StyleSheet.create({
   page: { flex: 1 },
-  filter: { paddingHorizontal: space.md },
+  filter: { paddingHorizontal: space.sm },
   list: { flexGrow: 1, paddingBottom: space.md },
-  row: { flexDirection: 'row', gap: space.sm, paddingHorizontal: space.md },
+  row: { flexDirection: 'row', gap: space.sm, paddingHorizontal: space.sm },
   rail: { width: NODE, alignItems: 'center', paddingTop: space.lg },
   railLine: { position: 'absolute', top: 0, bottom: 0, width: 2, backgroundColor: palette.rule },
   node: { ...disc(NODE), borderWidth: 2, borderColor: palette.mist, backgroundColor: palette.night },
@@ -25,8 +25,8 @@ export const raceControl = StyleSheet.create({
     borderColor: palette.rule,
     backgroundColor: palette.panel,
   },
-  heading: { flexDirection: 'row', alignItems: 'center', gap: space.sm },
-  kind: { flex: 1 },
+  heading: { flexDirection: 'row', flexWrap: 'wrap', alignItems: 'center', columnGap: space.sm },
+  kind: { flexGrow: 1 },
   clip: { flexDirection: 'row', alignItems: 'center', gap: space.sm },
   speaker: { flex: 1, gap: 2 },
   play: { ...disc(36), borderWidth: 1.5, borderColor: palette.sky },

@@ -5,6 +5,7 @@ export const TRACE_CAPTION_HEIGHT = 24;
 const SCALE_WIDTH = 28;
 
 const row = { flexDirection: 'row', alignItems: 'center' } as const;
+const wideCell = { flex: 1, minWidth: '47%' } as const;
 const reading = { position: 'absolute', top: 0, lineHeight: 19, textAlign: 'right' } as const;
 
 export const telemetry = StyleSheet.create({
@@ -17,7 +18,7 @@ export const telemetry = StyleSheet.create({
   card: { paddingHorizontal: space.md, paddingVertical: space.sm },
 
   cells: row,
-  speed: { ...row, flex: 1.7, gap: space.xs },
+  speed: { ...row, ...wideCell, gap: space.xs },
   speedFigure: { minWidth: 76, textAlign: 'right' },
   unit: { alignSelf: 'flex-end', marginBottom: space.sm },
   pedals: {
@@ -27,7 +28,7 @@ export const telemetry = StyleSheet.create({
     borderTopWidth: 1,
     borderTopColor: palette.rule,
   },
-  wideCell: { flex: 1.7 },
+  wideCell,
 
   chart: { marginRight: SCALE_WIDTH },
   traceCaption: { height: TRACE_CAPTION_HEIGHT, paddingTop: 6 },

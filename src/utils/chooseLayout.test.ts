@@ -27,8 +27,9 @@ it.each([
 
 it.each([
   [700, { kind: 'pages' }],
-  [1024, { kind: 'desktop', thirdColumn: false }],
-  [1920, { kind: 'desktop', thirdColumn: true }],
+  [1024, { kind: 'desktop', room: 'pages' }],
+  [1280, { kind: 'desktop', room: 'across' }],
+  [1920, { kind: 'desktop', room: 'thirdColumn' }],
 ])('lays out a window of %i points with a mouse', (width, layout) => {
   expect(chooseLayout({ width, height: 800, fold: null, mouse: true })).toMatchObject(layout);
 });

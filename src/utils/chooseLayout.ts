@@ -18,7 +18,14 @@ export interface Halves {
   hinged: boolean;
 }
 
-type Arrangement = { kind: 'pages' } | { kind: 'desktop'; leaderboardWidth: number; thirdColumn: boolean } | Halves;
+interface Desktop {
+  kind: 'desktop';
+  leaderboardWidth: number;
+  /** To make room for a tab, track and race control become pages, go side by side, or leave it a third column. */
+  room: 'pages' | 'across' | 'thirdColumn';
+}
+
+type Arrangement = { kind: 'pages' } | Desktop | Halves;
 
 /** `short` as on a phone turned sideways, where the bars close up to leave room for the panes. */
 export type Layout = Arrangement & { short: boolean };
@@ -31,6 +38,7 @@ const SMALLEST_HALF = 240;
 const DESKTOP_WITH_MOUSE = 960;
 /** Wider than any tablet. */
 const DESKTOP_WITH_TOUCH = 1400;
+const ACROSS = 1260;
 const THIRD_COLUMN = 1800;
 
 function halve(width: number, height: number, { axis, offset, thickness, bent }: Fold): Halves | null {
@@ -49,7 +57,7 @@ function arrange({ width, height, fold, mouse }: Screen): Arrangement {
   return {
     kind: 'desktop',
     leaderboardWidth: Math.round(width * (width >= THIRD_COLUMN ? 0.45 : 0.52)),
-    thirdColumn: width >= THIRD_COLUMN,
+    room: width >= THIRD_COLUMN ? 'thirdColumn' : width >= ACROSS ? 'across' : 'pages',
   };
 }
 

@@ -59,13 +59,15 @@ export const MessageRow = memo(function MessageRow({ message }: { message: RaceC
           <Words size="caption" tone={tone} bold caps style={styles.kind}>
             {t(`kind.${kind}`)}
           </Words>
-          {translated && <Glyph name="language" size={14} tone={withOriginal ? 'sky' : 'ash'} />}
-          {message.lap !== null && (
-            <Figure size="caption" tone="mist">
-              {t('lap', { lap: message.lap })}
-            </Figure>
-          )}
-          <CircuitTime at={message.at} />
+          <View style={styles.heading}>
+            {translated && <Glyph name="language" size={14} tone={withOriginal ? 'sky' : 'ash'} />}
+            {message.lap !== null && (
+              <Figure size="caption" tone="mist">
+                {t('lap', { lap: message.lap })}
+              </Figure>
+            )}
+            <CircuitTime at={message.at} />
+          </View>
         </View>
         {translated && <Words testID="message-translation">{sentence}</Words>}
         {(!translated || withOriginal) && (

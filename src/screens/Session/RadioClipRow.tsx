@@ -33,9 +33,7 @@ export const RadioClipRow = memo(function RadioClipRow({ clip }: { clip: TeamRad
       <View style={[styles.card, styles.clip]}>
         <TeamStripe colour={driver?.teamColour ?? palette.ash} />
         <View style={styles.speaker}>
-          <Words bold numberOfLines={1}>
-            {name}
-          </Words>
+          <Words bold>{name}</Words>
           <View style={styles.heading}>
             <Words size="caption" tone={status === 'resting' ? 'ash' : 'chalk'} bold caps aria-live="polite">
               {t(`radio.status.${status}`)}

@@ -7,7 +7,7 @@ import { SessionPage } from './SessionPage';
 export function TrackAndControl({ across }: { across: boolean }): ReactElement {
   return (
     <View style={[frame.fill, across && frame.row]}>
-      <View style={across ? frame.fill : frame.double}>
+      <View style={across ? frame.narrowTrack : frame.double}>
         <SessionPage name="track" />
       </View>
       <View style={[frame.fill, across ? frame.ruleLeft : frame.ruleTop]}>
