@@ -68,6 +68,11 @@ test('radio plays one clip at a time, and says which are unavailable', async ({ 
   expect(await page.evaluate('audible()')).toBe(0);
 });
 
+test('a stint names its compound from the first lap', async ({ page }) => {
+  await page.goto(`/replay/demo/${FEATURED.race}?at=00:04:30&tab=strategy`);
+  await expect(page.getByTestId(/^stints-\d+$/).first()).toHaveText(/^[A-Z]{3}[SMH]$/);
+});
+
 test('the Miami Race shows its published stops, fastest lap and flags', async ({ page, archiveUrl }) => {
   await page.goto(`${archiveUrl}${MIAMI_RACE}?at=02:29:00&tab=strategy`);
   await page.getByTestId('strategy-overtakes').waitFor();

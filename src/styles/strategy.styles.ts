@@ -43,6 +43,7 @@ export const strategy = StyleSheet.create({
     borderRadius: radii.tag,
     borderWidth: 1,
   },
+  afterBar: { position: 'absolute', bottom: 0, paddingLeft: 2, lineHeight: BAR_HEIGHT },
   stopLabel: { position: 'absolute', bottom: BAR_HEIGHT, lineHeight: 14, textAlign: 'center' },
 
   tableRow: { ...bleed, flexDirection: 'row', alignItems: 'center', minHeight: 28 },

@@ -1,4 +1,4 @@
-import { memo } from 'react';
+import { Fragment, memo } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 import type { Driver, PitStop, Stint } from '../../../timing/model/session';
@@ -60,14 +60,30 @@ export const StintRow = memo(function StintRow({ driver, stints, stops, lapWidth
           const letter = t(`names:compoundLetter.${compound}`);
           const text = [`${letter} ${length}`, letter].find((choice) => widthOf(choice) <= width);
           const paint = { borderColor: palette[tone], backgroundColor: isNew ? palette[tone] : palette.night };
+          const after = endLap * lapWidth;
+          // A stint that has just begun is too short to hold its letter.
+          const letterAfter = text === undefined && index === bars.length - 1 && after + widthOf(letter) <= span;
           return (
-            <View key={index} style={[styles.bar, paint, { left: (startLap - 1) * lapWidth, width }]}>
-              {text !== undefined && (
-                <Figure size="caption" bold tone={isNew ? 'night' : tone} allowFontScaling={false}>
-                  {text}
+            <Fragment key={index}>
+              <View style={[styles.bar, paint, { left: (startLap - 1) * lapWidth, width }]}>
+                {text !== undefined && (
+                  <Figure size="caption" bold tone={isNew ? 'night' : tone} allowFontScaling={false}>
+                    {text}
+                  </Figure>
+                )}
+              </View>
+              {letterAfter && (
+                <Figure
+                  size="caption"
+                  bold
+                  tone={tone}
+                  allowFontScaling={false}
+                  style={[styles.afterBar, { left: after }]}
+                >
+                  {letter}
                 </Figure>
               )}
-            </View>
+            </Fragment>
           );
         })}
         {labels.map(({ text, width }, index) => (
