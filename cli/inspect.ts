@@ -1,12 +1,11 @@
 import { stat } from 'node:fs/promises';
 import { basename, dirname } from 'node:path';
 import { FolderArchive } from '../relay/archive/FolderArchive';
-import { readJson } from '../relay/archive/readJson';
+import { savedSessionInfo } from '../relay/archive/savedSessionInfo';
 import { LIMITS } from '../relay/limits';
 import { decodeOnThreads } from '../relay/replay/decodeOnThreads';
 import type { EncodedSession } from '../relay/replay/decodeParts';
 import { readSessionFiles } from '../relay/replay/sessionFiles';
-import { headerOf } from '../timing/feed/decodeSession';
 import { readSessionInfo } from '../timing/feed/sessionInfo';
 import { formatOffset } from '../timing/feed/streamLines';
 import type { SessionHeader } from '../timing/model/calendar';
@@ -34,12 +33,10 @@ function headerByName(folder: string): SessionHeader | null {
   return readSessionInfo({ Meeting: { Key: 0, Name: nameOf(meeting) }, Key: 0, Name: nameOf(session), ...dates });
 }
 
-async function headerIn(folder: string, archive: FolderArchive, stream?: Buffer): Promise<SessionHeader> {
+async function headerIn(folder: string, archive: FolderArchive): Promise<SessionHeader> {
   try {
-    return headerOf(stream?.toString() ?? '');
+    return readSessionInfo(await savedSessionInfo(archive, ''));
   } catch (error) {
-    const keyframe = stream ? null : await readJson(archive, 'SessionInfo.json', null);
-    if (keyframe) return readSessionInfo(keyframe);
     const header = headerByName(folder);
     if (!header) throw error;
     LOG.warn("There is no readable SessionInfo, so the session's name and day are its folder's, and it has no keys.");
@@ -54,7 +51,7 @@ async function decodeFolder(folder: string): Promise<EncodedSession> {
   if (Object.keys(streams).length === 0) {
     throw new Error(`"${folder}" has no .jsonStream files. Give one session's folder: YEAR/MEETING/SESSION.`);
   }
-  return decodeOnThreads(streams, await headerIn(folder, archive, streams.SessionInfo), LIMITS);
+  return decodeOnThreads(streams, await headerIn(folder, archive), LIMITS);
 }
 
 async function momentOf(folder: string, atMs: number | undefined): Promise<Moment> {

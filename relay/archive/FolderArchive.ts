@@ -7,7 +7,7 @@ import type { Archive } from '../ports';
 import { codeOf, SILENT, type Log } from '../runtime/log';
 import { digestOf } from '../store/files';
 import { keyframeOf } from './keyframe';
-import { checkSize, segmentsOf, STREAM_SUFFIX } from './paths';
+import { checkSize, isStream, segmentsOf, STREAM_SUFFIX } from './paths';
 
 const KEYFRAME_BYTES = 20 * MB;
 const ABSENT = ['ENOENT', 'ENOTDIR', 'ENAMETOOLONG', 'ELOOP'];
@@ -57,7 +57,7 @@ export class FolderArchive implements Archive {
   }
 
   async stamp(sessionPath: string): Promise<string> {
-    const streams = (await this.list(sessionPath)).filter((name) => /\.jsonStream$/i.test(name));
+    const streams = (await this.list(sessionPath)).filter(isStream);
     const files = await Promise.all(streams.map((name) => this.fileAt(sessionPath + name)));
     return files.map((file) => file?.stamp).join();
   }

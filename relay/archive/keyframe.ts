@@ -1,5 +1,5 @@
 import { setImmediate } from 'node:timers/promises';
-import { mergeDelta } from '../../timing/feed/merge';
+import { mergeOrSkip } from '../../timing/feed/merge';
 import { readStream } from '../../timing/feed/streamLines';
 import { blocksOf } from './blocks';
 
@@ -10,11 +10,7 @@ export async function keyframeOf(stream: Buffer): Promise<Buffer | null> {
   let state: unknown;
   let lines = 0;
   for (const { data } of readStream(blocksOf(stream))) {
-    try {
-      state = mergeDelta(state, data);
-    } catch {
-      // A line that nests too deep is skipped, like a torn one.
-    }
+    state = mergeOrSkip(state, data);
     // Other requests get their turn while a long stream is merged.
     if (++lines % LINES_PER_TURN === 0) await setImmediate();
   }

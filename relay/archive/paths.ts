@@ -3,6 +3,8 @@ import { LIMITS, megabytes, type Limits } from '../limits';
 
 export const STREAM_SUFFIX = '.jsonStream';
 
+export const isStream = (path: string): boolean => path.toLowerCase().endsWith(STREAM_SUFFIX.toLowerCase());
+
 /** Paths come from viewers and from the sport's indexes, and neither is trusted to stay inside the archive. */
 export function segmentsOf(path: string): string[] {
   const segments = path.split('/');
@@ -13,6 +15,6 @@ export function segmentsOf(path: string): string[] {
 }
 
 export function checkSize(path: string, bytes: number, limits: Limits = LIMITS): void {
-  const limit = path.endsWith(STREAM_SUFFIX) ? limits.streamBytes : limits.fileBytes;
+  const limit = isStream(path) ? limits.streamBytes : limits.fileBytes;
   if (bytes > limit) throw new Failure('tooLarge', `${path} is over the limit of ${megabytes(limit)}.`);
 }

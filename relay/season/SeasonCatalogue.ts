@@ -1,14 +1,22 @@
-import { z } from 'zod';
 import { DEMO_YEAR } from '../../stand-in/demo/identity';
-import { FIRST_YEAR, sessionHeaderSchema, type SeasonId, type SessionHeader } from '../../timing/model/calendar';
+import { readSessionInfo, sessionTypeOf } from '../../timing/feed/sessionInfo';
+import {
+  FIRST_YEAR,
+  isRacing,
+  sessionHeaderSchema,
+  type SeasonId,
+  type SessionHeader,
+} from '../../timing/model/calendar';
 import { Failure } from '../../timing/model/failure';
 import { readJson } from '../archive/readJson';
+import { savedSessionInfo } from '../archive/savedSessionInfo';
 import type { Catalogue, OnAir, Source, Sources, Store, ViewerToken } from '../ports';
+import { messageOf, type Log } from '../runtime/log';
 import { assembleMeetings, type ListedMeeting } from './assemble';
 import { coverageOf, type Coverage } from './coverage';
 import { DAY_MS, HOUR_MS, MINUTE_MS, sessionKeyByStart } from './dates';
 import { combinedProgress, patient, Remembered, type Asker, type Progress, type Recalled } from './Remembered';
-import { headerOrNull, readSeasonIndex } from './seasonIndex';
+import { readSeasonIndex, seasonIndexSchema, type SeasonIndex } from './seasonIndex';
 import { FINALISING_MS, type Broadcast } from './sessionStatus';
 import { unlistedSessions } from './unlistedSessions';
 
@@ -16,6 +24,7 @@ export interface CatalogueOptions {
   sources: Sources;
   store: Store;
   onAir: OnAir;
+  log: Log;
   /** The sessions of the owner's iCalendar, if one was given. */
   calendar?: () => SessionHeader[];
 }
@@ -35,11 +44,13 @@ const sessionsOf = ({ meetings }: Listing): SessionHeader[] => meetings.flatMap(
 
 /** Joins the sport's index, a folder's contents, the built-in tables, the calendar and the live feed. */
 export class SeasonCatalogue implements Catalogue {
-  private readonly indexes: Remembered<SessionHeader[]>;
+  private readonly indexes: Remembered<SeasonIndex>;
   private readonly headers: Remembered<SessionHeader>;
+  /** The last warning about each path, which is read again and again. */
+  private readonly warnings = new Map<string, string>();
 
   constructor(private readonly options: CatalogueOptions) {
-    this.indexes = new Remembered(options.store, z.array(sessionHeaderSchema));
+    this.indexes = new Remembered(options.store, seasonIndexSchema);
     this.headers = new Remembered(options.store, sessionHeaderSchema);
   }
 
@@ -73,7 +84,7 @@ export class SeasonCatalogue implements Catalogue {
     let index = await this.index(source, year, asker);
     // An old index will do for an asker in a hurry, but with none there is nothing to show.
     if (index.pending && index.value === undefined) index = await this.index(source, year, patient(asker.token));
-    const indexed = index.value ?? [];
+    const { sessions: indexed = [], unread = [] } = index.value ?? {};
     const indexedPaths = new Set(indexed.map(({ archivePath }) => archivePath));
     const unlisted = demo ? [] : unlistedSessions(year).filter(({ archivePath }) => !indexedPaths.has(archivePath));
     const savedPaths = await source.archive.sessionPaths?.(year);
@@ -98,17 +109,23 @@ export class SeasonCatalogue implements Catalogue {
     const planned = [...unlisted.map(checked), ...calendar];
     const meetings = assembleMeetings({ keyed, planned, announcedYear: demo ? null : year }, nowMs);
     const coverage = demo ? { fromStart: true, toEnd: true } : coverageOf(year, meetings, !!index.value, nowMs);
+    if (unread.some(({ name }) => isRacing(sessionTypeOf(name, year)))) coverage.fromStart = false;
     return { year, source, meetings, broadcast, archiveShut, ...coverage, ...combinedProgress([index, ...found]) };
   }
 
-  private index(source: Source, year: number, asker: Asker): Promise<Recalled<SessionHeader[]>> {
+  private index(source: Source, year: number, asker: Asker): Promise<Recalled<SeasonIndex>> {
     const path = `${year}/Index.json`;
     const stillGrows = source.id === 'demo' || year >= new Date().getUTCFullYear();
-    const load = async (): Promise<SessionHeader[] | null> => {
-      const index = await readJson(source.archive, path, asker.token);
-      return index === null ? null : readSeasonIndex(index, path);
+    const load = async (): Promise<SeasonIndex | null> => {
+      const file = await readJson(source.archive, path, asker.token);
+      if (file === null) return null;
+      const index = readSeasonIndex(file, path);
+      const [first, ...others] = index.unread;
+      const more = others.length > 0 ? `, and ${others.length} more` : '';
+      if (first) this.warn(path, `Skipped ${first.meetingName} ${first.name} in ${path}${more}. ${first.cause}.`);
+      return index;
     };
-    const maxAgeMs = (value: SessionHeader[] | null): number => (stillGrows || !value ? MINUTE_MS : HOUR_MS);
+    const maxAgeMs = (value: SeasonIndex | null): number => (stillGrows || !value ? MINUTE_MS : HOUR_MS);
     // The demo's next meeting moves with the date.
     return this.indexes.recall({ source, path, maxAgeMs, load, fleeting: source.id === 'demo' }, asker);
   }
@@ -116,10 +133,24 @@ export class SeasonCatalogue implements Catalogue {
   private header(source: Source, sessionPath: string, asker: Asker): Promise<Recalled<SessionHeader>> {
     const path = `${sessionPath}SessionInfo.json`;
     const load = async (): Promise<SessionHeader | null> => {
-      const header = headerOrNull(await readJson(source.archive, path, asker.token));
-      return header && { ...header, archivePath: sessionPath };
+      const { archive } = source;
+      const info = await (archive.sessionPaths
+        ? savedSessionInfo(archive, sessionPath)
+        : readJson(archive, path, asker.token));
+      if (info === null && !archive.sessionPaths) return null;
+      try {
+        return { ...readSessionInfo(info), archivePath: sessionPath };
+      } catch (error) {
+        this.warn(path, `${sessionPath} is listed only if the index has it. ${messageOf(error)}.`);
+        return null;
+      }
     };
     const maxAgeMs = (value: SessionHeader | null): number => (value ? 30 * DAY_MS : HOUR_MS);
     return this.headers.recall({ source, path, maxAgeMs, load }, asker);
+  }
+
+  private warn(path: string, warning: string): void {
+    if (this.warnings.get(path) !== warning) this.options.log.warn(warning);
+    this.warnings.set(path, warning);
   }
 }

@@ -1,23 +1,33 @@
+import { z } from 'zod';
 import { readSessionInfo } from '../../timing/feed/sessionInfo';
-import { fields, items } from '../../timing/feed/values';
-import type { SessionHeader } from '../../timing/model/calendar';
+import { fields, items, text, type Fields } from '../../timing/feed/values';
+import { sessionHeaderSchema } from '../../timing/model/calendar';
 import { Failure } from '../../timing/model/failure';
+import { messageOf } from '../runtime/log';
 
-/** Null for the placeholders and half-filled entries that real indexes hold. */
-export function headerOrNull(sessionInfo: unknown): SessionHeader | null {
-  try {
-    const header = readSessionInfo(sessionInfo);
-    return header.key > 0 && !header.archivePath?.includes('../') ? header : null;
-  } catch {
-    return null;
-  }
-}
+export const seasonIndexSchema = z.object({
+  sessions: z.array(sessionHeaderSchema),
+  unread: z.array(z.object({ meetingName: z.string(), name: z.string(), cause: z.string() })),
+});
+export type SeasonIndex = z.infer<typeof seasonIndexSchema>;
+
+/** Real indexes hold entries with the key -1, and trials whose paths lead out of the archive. */
+const isPlaceholder = ({ Key, Name, Path }: Fields): boolean =>
+  Number(Key) <= 0 || (Key === undefined && Name === undefined) || text(Path).includes('../');
 
 /** The sessions of a season's `Index.json`. */
-export function readSeasonIndex(index: unknown, path: string): SessionHeader[] {
+export function readSeasonIndex(index: unknown, path: string): SeasonIndex {
   const { Meetings } = fields(index);
   if (!Array.isArray(Meetings)) throw new Failure('upstreamFailed', `${path} has no list of meetings.`);
-  return items(Meetings).flatMap((Meeting) =>
-    items(Meeting.Sessions).flatMap((session) => headerOrNull({ ...session, Meeting }) ?? []),
-  );
+  const read: SeasonIndex = { sessions: [], unread: [] };
+  for (const Meeting of items(Meetings)) {
+    for (const entry of items(Meeting.Sessions)) {
+      try {
+        if (!isPlaceholder(entry)) read.sessions.push(readSessionInfo({ ...entry, Meeting }));
+      } catch (error) {
+        read.unread.push({ meetingName: text(Meeting.Name), name: text(entry.Name), cause: messageOf(error) });
+      }
+    }
+  }
+  return read;
 }

@@ -8,11 +8,14 @@ import {
   UNPUBLISHED,
   type RaceScript,
 } from '../../timing/results/testing/madeUpSeason';
+import { FolderArchive } from '../archive/FolderArchive';
+import { SESSION_PATH, SMALL_RACE, smallArchive } from '../testing/smallArchive';
 import { readSeasonIndex } from './seasonIndex';
 import type { Broadcast } from './sessionStatus';
 import { archiveOf, icalendar, saved, scratchFolder, seasonRelay, setToday } from './testing/seasonRelay';
 
 const podiums = ({ meetings }: any) => meetings.map(({ podium }) => podium?.drivers.map(({ code }) => code).join(' '));
+const newLog = () => ({ info: vi.fn(), warn: vi.fn() });
 const refusing = (code: FailureCode) => ({ read: vi.fn(() => Promise.reject(new Failure(code, 'Refused'))) });
 
 describe('a cold season', () => {
@@ -131,10 +134,28 @@ describe('a season with gaps', () => {
 
   it('drops an index’s placeholders, and refuses one with no list', async () => {
     const files = { ...madeUpSeason(2025, [{}]), '2023/Index.json': { Year: 2023 } };
-    files['2025/Index.json'].Meetings[0].Sessions.push({ Key: -1 }, null);
-    const get = await seasonRelay(archiveOf(files));
+    files['2025/Index.json'].Meetings[0].Sessions.push({ Key: -1 }, null, { Key: 9, Name: 'Race', Path: '../uat/' });
+    const log = newLog();
+    const get = await seasonRelay(archiveOf(files), { log });
     expect((await get(2025)).meetings[0].sessions).toHaveLength(1);
+    expect(log.warn).not.toHaveBeenCalled();
     expect((await get(2023)).message).toBe('2023/Index.json has no list of meetings.');
+  });
+
+  it.each([
+    [{ Key: '7' }, 'The session has no readable Key.'],
+    [{ StartDate: '8 March' }, '"8 March" at'],
+  ])('names a sprint that it cannot read from the index, once, and passes no sum as complete', async (odd, cause) => {
+    const [files, log] = [summed(), newLog()];
+    const entries = files['2025/Index.json'].Meetings.flatMap(({ Sessions }) => Sessions);
+    const sprint = entries.find(({ Name }) => Name === 'Sprint');
+    Object.assign(sprint, odd);
+    const get = await seasonRelay(archiveOf(files), { log });
+    setToday('2026-01-01');
+    expect((await get(2025)).missing).toBe('index');
+    setToday('2026-01-02');
+    expect((await get('2025/standings')).complete).toBe(false);
+    expect(log.warn.mock.calls).toEqual([[expect.stringContaining(`Sprint in 2025/Index.json. ${cause}`)]]);
   });
 
   it('asks a shut archive once, and does not wait on a silent one for each race', async () => {
@@ -148,6 +169,23 @@ describe('a season with gaps', () => {
     });
     expect(await get('2025/standings')).toMatchObject({ complete: false, failure: { code: 'upstreamTimeout' } });
     expect(silent.read.mock.calls.length).toBeLessThanOrEqual(4);
+  });
+});
+
+describe("a folder's session", () => {
+  it('is listed as itself when its stream runs on into the next', async () => {
+    const { archive, save } = smallArchive();
+    save('SessionInfo.jsonStream', `${SMALL_RACE.SessionInfo}03:00:00.000{"Key":3,"Name":"Practice 1"}`);
+    const get = await seasonRelay(new FolderArchive(archive));
+    expect((await get('2026/archive')).sessions).toMatchObject([{ key: 2, type: 'race' }]);
+  });
+
+  it('is not left out without a word', async () => {
+    const [{ archive, remove }, log] = [smallArchive(), newLog()];
+    remove('SessionInfo.jsonStream');
+    const get = await seasonRelay(new FolderArchive(archive), { log });
+    expect((await get('2026/archive')).sessions).toEqual([]);
+    expect(log.warn.mock.calls).toEqual([[expect.stringMatching(`^${SESSION_PATH}.*no readable SessionInfo`)]]);
   });
 });
 
@@ -206,7 +244,7 @@ describe('the coming season', () => {
 
 it('takes a session from upcoming through live and finalising to archived or unavailable', async () => {
   const published = madeUpSeason(2026, [{}]);
-  const [session] = readSeasonIndex(published['2026/Index.json'], '');
+  const [session] = readSeasonIndex(published['2026/Index.json'], '').sessions;
   const calendar = saved(icalendar('DTSTART:20260301T150000Z|SUMMARY:FORMULA 1 BAHRAIN GRAND PRIX 2026 - Race'));
   const files = {};
   let broadcast: Broadcast = null;

@@ -37,7 +37,7 @@ export async function openSeasons(
   const { sources, onAir, dataDir, log } = options;
   const store = new JsonStore(dataDir, 'seasons', STORE_VERSION, log);
   const calendar = options.calendar ? await openCalendar(options.calendar, log) : undefined;
-  const catalogue = new SeasonCatalogue({ sources, store, onAir, calendar });
+  const catalogue = new SeasonCatalogue({ sources, store, onAir, calendar, log });
   const reports = new SeasonReports(catalogue, new FlagRecords(store));
 
   const routes: FastifyPluginAsync = async (app) => {

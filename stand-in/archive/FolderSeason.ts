@@ -2,16 +2,23 @@ import { readdir } from 'node:fs/promises';
 import { join } from 'node:path';
 import { FolderArchive } from '../../relay/archive/FolderArchive';
 import { inflateBatch } from '../../relay/archive/inflate';
-import { STREAM_SUFFIX } from '../../relay/archive/paths';
+import { isStream, STREAM_SUFFIX } from '../../relay/archive/paths';
+import { savedSessionInfo } from '../../relay/archive/savedSessionInfo';
 import { ARCHIVE_TOPICS, interleave } from '../../timing/feed/decodeSession';
+import { SPARE_TIMING_TOPIC } from '../../timing/feed/FeedDecoder';
 import { readSessionInfo } from '../../timing/feed/sessionInfo';
-import { readStream } from '../../timing/feed/streamLines';
 import { findZeroUtc } from '../../timing/feed/zeroTime';
 import type { FeedLine, Recording, Season, SessionInfo } from '../season';
 
 function* linesOf(streams: Record<string, string>): Generator<FeedLine, void> {
   const topics = new Set([...ARCHIVE_TOPICS, ...Object.keys(streams)]);
   for (const [topic, record] of interleave(streams, [...topics])) yield { topic, ...record };
+}
+
+/** A file's name may have been saved in another letter case. */
+function topicOf(streamFile: string): string {
+  const name = streamFile.slice(0, -STREAM_SUFFIX.length);
+  return [...ARCHIVE_TOPICS, SPARE_TIMING_TOPIC].find((topic) => topic.toLowerCase() === name.toLowerCase()) ?? name;
 }
 
 /** Saved sessions, in a folder laid out as the sport's archive. */
@@ -35,7 +42,7 @@ export class FolderSeason implements Season {
 
   async topics({ Path = '' }: SessionInfo): Promise<string[]> {
     const files = await readdir(join(this.folder, Path));
-    return files.filter((file) => file.endsWith(STREAM_SUFFIX)).map((file) => file.slice(0, -STREAM_SUFFIX.length));
+    return files.filter(isStream).map(topicOf);
   }
 
   async recording(session: SessionInfo): Promise<Recording> {
@@ -51,10 +58,10 @@ export class FolderSeason implements Season {
 
   /** Nothing for a folder that does not say which session it holds. */
   private async sessionAt(path: string): Promise<SessionInfo[]> {
-    const [first] = readStream(await this.stream(path, 'SessionInfo'));
     try {
-      readSessionInfo(first?.data);
-      return [{ ...(first?.data as SessionInfo), Path: path }];
+      const info = await savedSessionInfo(this.archive, path);
+      readSessionInfo(info);
+      return [{ ...(info as SessionInfo), Path: path }];
     } catch {
       return [];
     }

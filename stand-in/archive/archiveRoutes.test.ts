@@ -1,5 +1,5 @@
-import { afterAll, beforeAll, expect, it } from 'vitest';
-import { SESSION_PATH, smallArchive } from '../../relay/testing/smallArchive';
+import { afterAll, beforeAll, expect, it, onTestFinished } from 'vitest';
+import { SESSION_PATH, SMALL_RACE, smallArchive } from '../../relay/testing/smallArchive';
 import { startStandIn, type StandIn } from '../server';
 
 let standIn: StandIn;
@@ -49,4 +49,15 @@ it('switches faults and the need for a token while it runs', async () => {
   await control('faults', { archive: 'none', archiveNeedsToken: true });
   const { token }: any = await (await control('tokens', { plan: 'free' })).json();
   expect([await status(), await status({ authorization: `Bearer ${token}` })]).toEqual([401, 200]);
+});
+
+it('reads a folder as the relay does: by a keyframe alone, and with names in another letter case', async () => {
+  const { archive, save } = smallArchive({});
+  save('SessionInfo.json', SMALL_RACE.SessionInfo.slice('00:00:00.000'.length));
+  save('timingdata.jsonstream', SMALL_RACE.TimingData);
+  const { origin, close } = await startStandIn({ archive });
+  onTestFinished(close);
+  const { Feeds }: any = await (await fetch(`${origin}/static/${SESSION_PATH}Index.json`)).json();
+  expect(Object.keys(Feeds)).toEqual(['TimingData']);
+  expect(await (await fetch(`${origin}/calendar.ics`)).text()).toContain('TEST GRAND PRIX 2026 - Race');
 });

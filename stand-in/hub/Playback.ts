@@ -1,4 +1,4 @@
-import { mergeDelta } from '../../timing/feed/merge';
+import { mergeOrSkip } from '../../timing/feed/merge';
 import { fields } from '../../timing/feed/values';
 import type { FeedLine, Recording } from '../season';
 import { inSlices } from '../slices';
@@ -61,7 +61,7 @@ export class Playback {
       if (!this.upcoming || this.upcoming.offsetMs > targetMs) return false;
       const { topic, data, offsetMs } = this.upcoming;
       onLine?.(topic, data, utcOf(this.recording, offsetMs));
-      this.state.set(topic, mergeDelta(this.state.get(topic), data));
+      this.state.set(topic, mergeOrSkip(this.state.get(topic), data));
       this.lastOffsetMs = offsetMs;
       this.upcoming = this.lines.next().value;
       return true;

@@ -54,7 +54,9 @@ describe('stream files', () => {
   });
 
   it('need a SessionInfo, and say so', () => {
-    expect(() => timelineOf({ ...streams, SessionInfo: '00:00:00.000{"Key":1}' })).toThrow(/SessionInfo is incomplete/);
+    expect(() => timelineOf({ ...streams, SessionInfo: '00:00:00.000{"Key":1}' })).toThrow(
+      /no readable Meeting, Name,/,
+    );
   });
 
   it('write offsets as they read them', () => {

@@ -5,9 +5,8 @@ import { CHUNK_MS, chunkIndexAt, type Chunk } from '../replay/chunk';
 import { REPLAY_VERSION, type ReplayManifest } from '../replay/manifest';
 import { Timeline } from '../replay/Timeline';
 import { FEED_TOPICS, FeedDecoder, MAX_SAMPLE_SKEW_MS, SPARE_TIMING_TOPIC, TOPIC_PROVIDES } from './FeedDecoder';
-import { mergeDelta } from './merge';
 import type { Inflate } from './samples';
-import { readSessionInfo } from './sessionInfo';
+import { firstSessionInfo, readSessionInfo } from './sessionInfo';
 import { readStream, withoutStrayOffsets, type StreamRecord, type StreamText } from './streamLines';
 import { fields } from './values';
 import { findZeroUtc } from './zeroTime';
@@ -24,21 +23,6 @@ const TEST_DAY_MS = 4 * 3_600_000;
 
 export const lastsAllDay = ({ start, end }: SessionHeader): boolean =>
   Date.parse(end) - Date.parse(start) >= TEST_DAY_MS;
-
-/** The first whole header, since a stream can run on into the next session. */
-export function headerOf(sessionInfoStream: StreamText): SessionHeader {
-  let merged: unknown;
-  let problem: unknown = new TypeError('The session has no readable SessionInfo');
-  for (const { data } of readStream(sessionInfoStream)) {
-    try {
-      merged = mergeDelta(merged, data);
-      return readSessionInfo(merged);
-    } catch (error) {
-      problem = error;
-    }
-  }
-  throw problem;
-}
 
 /** Every record of these topics' streams, in order of time. */
 export function* interleave<Topic extends string>(
@@ -70,7 +54,7 @@ export function decodeSession(
   streams: SessionStreams,
   inflate: Inflate,
   onChunk: (chunk: Chunk) => void,
-  session: SessionHeader = headerOf(streams.SessionInfo ?? ''),
+  session: SessionHeader = readSessionInfo(firstSessionInfo(streams.SessionInfo ?? '')),
   zeroUtcMs: number = findZeroUtc(streams, inflate) ?? Date.parse(session.start),
 ): DecodedSession {
   const decoder = new FeedDecoder({ type: session.type, zeroUtcMs, inflate, allDay: lastsAllDay(session) });

@@ -18,6 +18,15 @@ export function mergeDelta(state: unknown, delta: unknown, mostEntries = Infinit
   return mergeAtDepth(isSnapshot(delta) ? undefined : state, delta, 0, mostEntries);
 }
 
+/** `mergeDelta`, for readers that keep no count: an update that nests too deep is skipped, like a torn line. */
+export function mergeOrSkip(state: unknown, delta: unknown): unknown {
+  try {
+    return mergeDelta(state, delta);
+  } catch {
+    return state;
+  }
+}
+
 function checkLength(entries: number, most: number): void {
   if (entries > most) throw new RangeError(`A list in the feed's data has over ${most} entries`);
 }

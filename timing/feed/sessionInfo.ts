@@ -1,5 +1,7 @@
 import { z } from 'zod';
 import type { SessionHeader, SessionType } from '../model/calendar';
+import { mergeOrSkip } from './merge';
+import { readStream, type StreamText } from './streamLines';
 import { duration, instant, isoTime } from './values';
 
 /** By name, since the feed's `Type` is not dependable for sprints. */
@@ -33,10 +35,23 @@ const sessionInfoSchema = z.object({
   Path: z.string().nullish(),
 });
 
+/** A stream's state as soon as it is whole, since the stream can run on into the next session. */
+export function firstSessionInfo(stream: StreamText): unknown {
+  let merged: unknown;
+  for (const { data } of readStream(stream)) {
+    merged = mergeOrSkip(merged, data);
+    if (sessionInfoSchema.safeParse(merged).success) break;
+  }
+  return merged;
+}
+
 /** Throws when `raw` is not a whole `SessionInfo`. */
 export function readSessionInfo(raw: unknown): SessionHeader {
   const checked = sessionInfoSchema.safeParse(raw);
-  if (!checked.success) throw new TypeError(`SessionInfo is incomplete: ${z.prettifyError(checked.error)}`);
+  if (!checked.success) {
+    const faulty = checked.error.issues.map(({ path }) => path.join('.') || 'SessionInfo');
+    throw new TypeError(`The session has no readable ${faulty.join(', ')}`);
+  }
   const info = checked.data;
   return {
     key: info.Key,

@@ -10,7 +10,7 @@ import { madeUpSeason, NO_FIGURES, UNPUBLISHED, type Files, type RaceScript } fr
 
 function reckon(year: number, scripts: RaceScript[], more: Partial<SeasonRecord> = {}, edit?: (race: Files) => void) {
   const files = madeUpSeason(year, scripts);
-  const run = readSeasonIndex(files[`${year}/Index.json`], '').map((session) => {
+  const run = readSeasonIndex(files[`${year}/Index.json`], '').sessions.map((session) => {
     const topics = UNPUBLISHED.without.map((topic) => [topic, files[`${session.archivePath}${topic}.json`]]);
     const keyframes = Object.fromEntries(topics);
     if (session.key === scripts.length) edit?.(keyframes);

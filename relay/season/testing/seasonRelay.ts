@@ -6,7 +6,7 @@ import { onTestFinished, vi } from 'vitest';
 import type { Files } from '../../../timing/results/testing/madeUpSeason';
 import { sendFailure } from '../../http/failures';
 import type { Archive, OnAir, Source } from '../../ports';
-import { SILENT } from '../../runtime/log';
+import { SILENT, type Log } from '../../runtime/log';
 import { openSeasons } from '../seasons';
 
 export function scratchFolder(): string {
@@ -43,11 +43,12 @@ export async function seasonRelay(
     dataDir = scratchFolder(),
     calendar,
     current = () => null,
-  }: { dataDir?: string; calendar?: string } & Partial<OnAir> = {},
+    log = SILENT,
+  }: { dataDir?: string; calendar?: string; log?: Log } & Partial<OnAir> = {},
 ) {
   const source: Source = { id: 'real', scope: 'test', archive, hubOrigin: null };
   const sources = { real: source, demo: source, of: () => source };
-  const { routes } = await openSeasons({ sources, onAir: { current }, dataDir, calendar, log: SILENT });
+  const { routes } = await openSeasons({ sources, onAir: { current }, dataDir, calendar, log });
   const app = fastify().setErrorHandler((error, _request, reply) => sendFailure(reply, error, SILENT));
   await app.register(routes);
   return async (path: string | number): Promise<any> => (await app.inject(`/api/seasons/${path}`)).json();
