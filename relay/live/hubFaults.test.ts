@@ -1,8 +1,9 @@
 import { setTimeout as sleep } from 'node:timers/promises';
-import { describe, expect, it } from 'vitest';
+import fastify from 'fastify';
+import { describe, expect, it, onTestFinished } from 'vitest';
 import { FEATURED } from '../../stand-in/demo/identity';
 import { issueToken } from '../../stand-in/tokens';
-import { startRig, until } from './testing/liveRig';
+import { startLiveRelay, startRig, until } from './testing/liveRig';
 
 const lapsRun = ({ now }) => now.lines.reduce((sum, { laps }) => sum + laps, 0);
 function countNegotiations() {
@@ -55,6 +56,16 @@ describe('when the hub misbehaves, the relay', () => {
     await until(() => fan.status.skipped > 100);
     expect(lapsRun(fan)).toBeGreaterThan(0);
     expect(negotiations.count).toBe(1);
+  });
+
+  it('follows no redirect', async () => {
+    const asked: string[] = [];
+    const hub = fastify({ forceCloseConnections: true });
+    hub.addHook('onRequest', async ({ url }, reply) => asked.push(url) && reply.redirect('/elsewhere', 307));
+    onTestFinished(() => hub.close());
+    await startLiveRelay(await hub.listen({ host: '127.0.0.1', port: 0 }));
+    await until(() => asked.length > 1);
+    expect(asked).not.toContain('/elsewhere');
   });
 
   it('does not go back to a stale snapshot', async () => {

@@ -1,11 +1,11 @@
 import {
-  DefaultHttpClient,
+  HttpClient,
+  HttpResponse,
   HttpTransportType,
   HubConnectionBuilder,
   JsonHubProtocol,
   NullLogger,
   type HttpRequest,
-  type HttpResponse,
   type HubConnection,
   type HubMessage,
   type IHttpConnectionOptions,
@@ -48,22 +48,31 @@ class ForgivingProtocol extends JsonHubProtocol {
   }
 }
 
-/** Keeps the load balancer's cookies, as its base class does, and follows no referral to another host. */
-class NegotiationClient extends DefaultHttpClient {
+const post = (url: string, headers: HttpRequest['headers']): Promise<Response> =>
+  fetch(url, { method: 'POST', headers, redirect: 'manual', signal: AbortSignal.timeout(CONNECT_TIMEOUT_MS) });
+
+/** SignalR's own client would follow a redirect or a referral to any host. */
+class NegotiationClient extends HttpClient {
+  private cookies: string[] = [];
+
   constructor(
     private readonly origin: string,
     private readonly events: SocketEvents,
   ) {
-    super(NullLogger.instance);
+    super();
   }
 
-  override async send(request: HttpRequest): Promise<HttpResponse> {
-    if (new URL(request.url ?? '').origin !== new URL(this.origin).origin) {
-      throw new Error('The hub sent the relay to another host.');
-    }
-    const response = await super.send(request);
-    if (response.statusCode !== 200) this.events.onRefusal(response.statusCode);
-    return response;
+  override async send({ url = '', headers }: HttpRequest): Promise<HttpResponse> {
+    if (new URL(url).origin !== new URL(this.origin).origin) throw new Error('The hub sent the relay to another host.');
+    const response = await post(url, headers);
+    this.cookies = response.headers.getSetCookie();
+    if (response.status !== 200) this.events.onRefusal(response.status);
+    return new HttpResponse(response.status, response.statusText, await response.text());
+  }
+
+  /** The load balancer's cookies lead the upgrade to the server that negotiated it. */
+  override getCookieString(): string {
+    return this.cookies.map((cookie) => cookie.split(';')[0]).join('; ');
   }
 }
 
@@ -82,9 +91,8 @@ const boundedSocket = (events: SocketEvents) =>
 
 /** Whether the hub would take a connection from this address that has no token. */
 export function admitsAnonymous(origin: string): Promise<boolean> {
-  return new DefaultHttpClient(NullLogger.instance)
-    .post(`${origin}${HUB_PATH}/negotiate?negotiateVersion=1`, { headers: HEADERS, timeout: CONNECT_TIMEOUT_MS })
-    .then(({ statusCode }) => statusCode === 200)
+  return post(`${origin}${HUB_PATH}/negotiate?negotiateVersion=1`, HEADERS)
+    .then(({ ok }) => ok)
     .catch(() => false);
 }
 
@@ -96,7 +104,6 @@ export function hubSocket(origin: string, token: string | null, events: SocketEv
     WebSocket: boundedSocket(events),
     headers: HEADERS,
     accessTokenFactory: token === null ? undefined : () => token,
-    timeout: CONNECT_TIMEOUT_MS,
   };
   return new HubConnectionBuilder()
     .withUrl(origin + HUB_PATH, options)

@@ -11,7 +11,7 @@ import { TestViewer } from './TestViewer';
 export const until = (check: () => unknown) => vi.waitUntil(check, { interval: 2, timeout: 60_000 });
 
 /** The relay's live side alone, following the hub at `hubOrigin` until the test ends. */
-async function startLiveRelay(hubOrigin: string, limits: Partial<LiveLimits> = {}) {
+export async function startLiveRelay(hubOrigin: string, limits: Partial<LiveLimits> = {}) {
   const logged: string[] = [];
   const log = { info: (line) => logged.push(line), warn: (line) => logged.push(line) };
   const app = await createApp([], LIMITS, log);
