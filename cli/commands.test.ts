@@ -159,6 +159,7 @@ describe('arguments', () => {
     ['serve', '--archive . --upstream http://127.0.0.1:1', 'not both'],
     ['serve', '--upstream 127.0.0.1:1', '--upstream takes an address'],
     ['serve', '--calendar https://calendar.invalid/f1.ics', 'nothing outside this machine is contacted'],
+    ['serve', '--calendar webcals://calendar.invalid/f1.ics', 'nothing outside this machine is contacted'],
     ['standIn', '--speed 2', '--from and --speed need --live KEY'],
     ['standIn', '--live 1', 'There is no session 1 to play'],
     ['standIn', '--live 90045 --speed 0', '--speed takes a number above 0'],

@@ -1,5 +1,6 @@
 import envPaths from 'env-paths';
 import { LIMITS, MB } from '../relay/limits';
+import { isAddress } from '../relay/season/ownersCalendar';
 import type { RelayOptions } from '../relay/server';
 import { isLoopback } from '../timing/live/loopback';
 import { readPastedToken } from '../timing/live/token';
@@ -43,8 +44,6 @@ const OPTIONS = {
   'cache-mb': { ...TEXT, default: `${LIMITS.cacheBytes / MB}` },
   help: HELP,
 } as const;
-
-const isAddress = (written: string): boolean => /^(https?|webcal):\/\//i.test(written);
 
 function upstreamOrigin(written: string): string {
   const url = URL.parse(written);

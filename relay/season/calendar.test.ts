@@ -112,6 +112,8 @@ describe('--calendar', () => {
     [() => saved(icalendar(RACE).slice(0, 90)), /it is damaged/],
     [() => saved(' '.repeat(5_000_001)), /over the limit of 5 MB/],
     [() => 'no-such.ics', /no-such.ics cannot be read: .*no such file/],
+    [() => 'https://', /address must be whole/],
+    [() => 'http://fan:secret@127.0.0.1:1/personal-key.ics', /^The calendar's address .* no user name or password\.$/],
   ])('refuses what is no calendar, with the cause (%#)', async (file, cause) => {
     await expect(openCalendar(file(), logged())).rejects.toThrow(cause);
   });
