@@ -4,8 +4,9 @@ import { afterAll, beforeAll, describe, expect, it, onTestFinished, vi } from 'v
 import { startStandIn } from '../../stand-in/server';
 import { issueToken } from '../../stand-in/tokens';
 import { CHUNK_PARTS, decodeChunk } from '../../timing/replay/chunk';
+import { describeMoment } from '../../timing/replay/describe';
 import { replayManifestSchema } from '../../timing/replay/manifest';
-import { scriptedStreams } from '../../timing/testing/feedScript';
+import { packed, scriptedStreams, utcAt } from '../../timing/testing/feedScript';
 import { timelineOf } from '../../timing/testing/sharedData';
 import { startRelay, type Relay, type RelayOptions } from '../server';
 import { CLIP, newFolder, samplesAt, SESSION_CALLS, SMALL_RACE, smallArchive } from '../testing/smallArchive';
@@ -107,6 +108,16 @@ it.each([
     const bytes = await (await call(relay, `replay/${revision}/chunks/${index}`)).arrayBuffer();
     expect(decodeChunk(new Uint8Array(bytes))).toEqual(timeline.getChunk(index));
   }
+});
+
+it('a pedal that sends nothing keeps its type in a topic and in a moment, and is named', async () => {
+  const Cars = { 1: { Channels: { 0: 0, 2: 0, 3: 0, 4: 104, 5: 104 } } };
+  const streams = scriptedStreams('Race', [[9, 'CarData.z', packed({ Entries: [{ Utc: utcAt(9), Cars }] })]]);
+  const relay = await open({ archive: smallArchive(streams).archive });
+  const { cars } = await json(relay, 'topics/carData');
+  expect(cars).toMatchObject([{ throttle: 0, brake: false, noReading: ['throttle', 'brake'] }]);
+  const { timeline, manifest } = timelineOf(streams);
+  expect(describeMoment(timeline, manifest, 10_000).cars).toEqual(cars);
 });
 
 it("a folder's session is prepared again when its files change, and those who are playing it go on", async () => {

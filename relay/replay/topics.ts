@@ -1,10 +1,10 @@
 import { setImmediate } from 'node:timers/promises';
 import { z } from 'zod';
 import { formatOffset, parseOffset } from '../../timing/feed/streamLines';
-import { isoTime } from '../../timing/feed/values';
 import { SESSION_TOPICS, type SessionTopic } from '../../timing/model/events';
 import { Failure } from '../../timing/model/failure';
 import type { SessionState } from '../../timing/model/session';
+import { dated, describeCar } from '../../timing/replay/describe';
 import { Timeline } from '../../timing/replay/Timeline';
 import type { PreparedSession } from './PreparedSession';
 
@@ -22,15 +22,15 @@ export const topicQuerySchema = z.object({
 interface View {
   state: SessionState;
   /** Every driver's samples over the window, or one driver's. */
-  samples(read: 'positionSamples' | 'carSamples'): object[];
+  samples(kind: 'positions' | 'cars'): object[];
 }
 
 const TOPIC_VIEWS: Record<SessionTopic, (view: View) => object> = {
   timing: ({ state }) => ({ drivers: Object.values(state.drivers), lines: state.lines }),
   stints: ({ state }) => ({ stints: state.stints }),
   pitStops: ({ state }) => ({ pitStops: state.pitStops }),
-  positions: ({ samples }) => ({ positions: samples('positionSamples') }),
-  carData: ({ samples }) => ({ cars: samples('carSamples') }),
+  positions: ({ samples }) => ({ positions: samples('positions') }),
+  carData: ({ samples }) => ({ cars: samples('cars') }),
   raceControl: ({ state }) => ({ messages: state.messages }),
   radio: ({ state }) => ({ radio: state.radio }),
   weather: ({ state }) => ({ weather: state.weather }),
@@ -59,9 +59,13 @@ export async function readTopicAt(
   }
 
   const state = timeline.at(offsetMs);
-  const samples: View['samples'] = (read) =>
+  const samples: View['samples'] = (kind) =>
     (query.driver ? [query.driver] : Object.keys(state.drivers))
-      .flatMap((car): { offsetMs: number }[] => timeline[read](car, fromMs, offsetMs))
-      .map((sample) => ({ at: isoTime(manifest.zeroUtcMs + sample.offsetMs), ...sample }));
+      .flatMap((car): { offsetMs: number }[] =>
+        kind === 'cars'
+          ? timeline.carSamples(car, fromMs, offsetMs).map(describeCar)
+          : timeline.positionSamples(car, fromMs, offsetMs),
+      )
+      .map((sample) => dated(sample, manifest.zeroUtcMs));
   return { topic, at: formatOffset(offsetMs), offsetMs, ...TOPIC_VIEWS[topic]({ state, samples }) };
 }

@@ -6,13 +6,29 @@ import type { Timeline } from './Timeline';
 
 type Dated<T> = T & { at: string };
 
+type Pedal = 'throttle' | 'brake';
+type DescribedCar = Omit<CarSample, Pedal> & { throttle: number; brake: boolean; noReading: Pedal[] };
+
+export const dated = <T extends { offsetMs: number }>(sample: T, zeroUtcMs: number): Dated<T> => ({
+  at: isoTime(zeroUtcMs + sample.offsetMs),
+  ...sample,
+});
+
+/** Outside the app a pedal is never null: one that sent nothing reads as released, and `noReading` names it. */
+export const describeCar = (car: CarSample): DescribedCar => ({
+  ...car,
+  throttle: car.throttle ?? 0,
+  brake: car.brake ?? false,
+  noReading: (['throttle', 'brake'] as const).filter((pedal) => car[pedal] === null),
+});
+
 type Listed = 'lines' | 'stints' | 'pitStops' | 'lapPositions' | 'overtakes' | 'messages';
 
 export interface Moment extends Pick<SessionState, 'clock' | 'trackStatus' | 'weather' | Listed> {
   session: Session & Pick<ReplayManifest, 'topics' | 'skippedLines' | 'durationMs'>;
   drivers: Driver[];
   positions: Dated<CarPosition>[];
-  cars: Dated<CarSample>[];
+  cars: Dated<DescribedCar>[];
 }
 
 /** Everything known at one moment, as plain data. The timeline must hold the chunks around it. */
@@ -25,11 +41,8 @@ export function describeMoment(
   const state = timeline.at(offsetMs);
   const { clock, trackStatus, lines, stints, pitStops, lapPositions, overtakes, messages, weather } = state;
   const drivers = Object.values(state.drivers);
-  const perDriver = <T extends { offsetMs: number }>(read: (car: string) => T | null): Dated<T>[] =>
-    drivers.flatMap(({ number }) => {
-      const sample = read(number);
-      return sample ? { at: isoTime(zeroUtcMs + sample.offsetMs), ...sample } : [];
-    });
+  const positions = drivers.flatMap(({ number }) => timeline.positionAt(number, offsetMs) ?? []);
+  const cars = drivers.flatMap(({ number }) => timeline.carAt(number, offsetMs) ?? []);
   return {
     session: { ...session, status: 'archived', topics, skippedLines, durationMs },
     clock,
@@ -42,7 +55,7 @@ export function describeMoment(
     overtakes,
     messages,
     weather,
-    positions: perDriver((car) => timeline.positionAt(car, offsetMs)),
-    cars: perDriver((car) => timeline.carAt(car, offsetMs)),
+    positions: positions.map((position) => dated(position, zeroUtcMs)),
+    cars: cars.map((car) => dated(describeCar(car), zeroUtcMs)),
   };
 }
