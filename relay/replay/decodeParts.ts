@@ -1,6 +1,7 @@
 import { decodeSession, type DecodedSession } from '../../timing/feed/decodeSession';
 import type { Inflate } from '../../timing/feed/samples';
 import { findZeroUtc } from '../../timing/feed/zeroTime';
+import { finalisedAt } from '../../timing/live/finalisedAt';
 import type { SessionHeader } from '../../timing/model/calendar';
 import { SESSION_TOPICS } from '../../timing/model/events';
 import { Failure } from '../../timing/model/failure';
@@ -73,9 +74,8 @@ export function decodePart({ part, header, files, openings }: PartJob): DecodedP
 export function joinSession(parts: DecodedPart[]): EncodedSession {
   const all = parts.map(({ decoded }) => decoded);
   const timed = all[0] as DecodedSession;
-  const phase = timed.journal.findLast(([, kind]) => kind === 'phase')?.[2];
   // Samples can run on into the next series' session.
-  const over = phase === 'Finalised' || phase === 'Ends';
+  const over = finalisedAt(timed.journal, null) !== null;
   return {
     decoded: {
       ...timed,

@@ -1,6 +1,6 @@
 import { isQualifying, isRacing, type SessionType } from '../model/calendar';
 import type { FeedBatch, JournalEntry, JournalKind, JournalValues } from '../model/events';
-import type { SessionPhase, TimingLine } from '../model/session';
+import { isFinalised, type SessionPhase, type TimingLine } from '../model/session';
 import { fields, isoTime, type Fields } from './values';
 
 const emptyBatch = (offsetMs: number): FeedBatch => ({ offsetMs, journal: [], lines: [], positions: [], cars: [] });
@@ -37,7 +37,7 @@ export class DecoderContext {
   }
 
   get finalised(): boolean {
-    return this.phase === 'Finalised' || this.phase === 'Ends';
+    return isFinalised(this.phase);
   }
 
   /** The feed's timestamps can step back; the session's clock does not. */

@@ -1,4 +1,4 @@
-import { PHASES } from '../model/session';
+import { isFinalised, PHASES } from '../model/session';
 import type { DecoderContext } from './DecoderContext';
 import { duration, fields, instant, items, leadersLap, positive, truthy, type Fields } from './values';
 
@@ -28,7 +28,7 @@ export class Progress {
     const phase = PHASES.find((known) => known === status);
     if (!phase) return;
     const moreToCome = this.allDay || (context.qualifying && (context.part ?? 1) < context.entries.length);
-    if (context.started && context.finalised && phase !== 'Finalised' && phase !== 'Ends' && !moreToCome) {
+    if (context.started && context.finalised && !isFinalised(phase) && !moreToCome) {
       this.closedAtMs = -Infinity;
       return;
     }

@@ -1,4 +1,4 @@
-import type { SessionPhase, SessionState, TimingLine } from '../model/session';
+import { isFinalised, type SessionPhase, type SessionState, type TimingLine } from '../model/session';
 
 export type Activity = 'retired' | 'stopped' | 'knockedOut' | 'finished' | 'inPit' | 'pitOut' | 'outLap' | 'timedLap';
 
@@ -35,7 +35,7 @@ export function trackConditionOf(
 ): TrackCondition {
   const label = trackStatus?.label;
   // A session that ends under a red flag never sees the chequered one.
-  if (phase === 'Finalised' || phase === 'Ends') return label === 'Red' ? 'ended' : 'chequered';
+  if (isFinalised(phase)) return label === 'Red' ? 'ended' : 'chequered';
   // Outside races, laps still count after the flag, so a yellow or red one still matters.
   if (phase === 'Finished' && (racing || (label !== 'Yellow' && label !== 'Red'))) return 'chequered';
   if (phase === 'Aborted' || label === 'Red') return 'red';

@@ -213,6 +213,8 @@ export const PHASES = ['Inactive', 'Started', 'Aborted', 'Finished', 'Finalised'
 /** Qualifying passes through `Started`, `Finished` and `Inactive` once for each part. */
 export type SessionPhase = (typeof PHASES)[number];
 
+export const isFinalised = (phase: SessionPhase): boolean => phase === 'Finalised' || phase === 'Ends';
+
 export interface SessionClock {
   /** Milliseconds, in whole seconds. */
   remaining: number | null;

@@ -1,7 +1,7 @@
 import type { SessionType } from '../model/calendar';
 import type { Classified, StandingKind } from './model';
 
-export interface PointsScale {
+interface PointsScale {
   places: readonly number[];
   /** For the fastest lap, if its driver finishes in the points. */
   bonus: number;
@@ -19,7 +19,7 @@ export const ranEnough = (laps: number, winnerLaps: number): boolean =>
 export const sum = (values: Iterable<number>): number => [...values].reduce((total, value) => total + value, 0);
 
 /** The scale for a full distance first, then those for shortened races. */
-export function pointsScales(year: number, type: SessionType): [PointsScale, ...PointsScale[]] {
+function pointsScales(year: number, type: SessionType): [PointsScale, ...PointsScale[]] {
   if (type === 'sprint') {
     return [{ places: year === 2021 ? [3, 2, 1] : [8, 7, 6, 5, 4, 3, 2, 1], bonus: 0, fromShare: 0.5 }];
   }
