@@ -44,7 +44,7 @@ export interface Store {
 export interface Catalogue {
   /** Throws an `unknown` failure for a key that the season does not have. */
   findSession(season: SeasonId, sessionKey: number, token: ViewerToken): Promise<SessionHeader>;
-  /** The archived sessions of a season, oldest first. */
+  /** The archived sessions of a season, oldest first. Throws the archive's refusal when no index is held. */
   archivedSessions(season: SeasonId, token: ViewerToken): Promise<SessionHeader[]>;
 }
 

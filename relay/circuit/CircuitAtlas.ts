@@ -3,7 +3,7 @@ import { z } from 'zod';
 import { buildCircuit } from '../../timing/circuit/buildCircuit';
 import { lapSourceOf } from '../../timing/circuit/lapSource';
 import { circuitLayoutSchema, type CircuitLayout } from '../../timing/circuit/layout';
-import type { SeasonId, SessionHeader, SessionType } from '../../timing/model/calendar';
+import { FIRST_YEAR, type SeasonId, type SessionHeader, type SessionType } from '../../timing/model/calendar';
 import { Failure } from '../../timing/model/failure';
 import { Timeline } from '../../timing/replay/Timeline';
 import { SharedWork } from '../access/SharedWork';
@@ -12,7 +12,6 @@ import type { Catalogue, Replays, Sources, Store, ViewerToken } from '../ports';
 /** Raise it when the stored shape, the builder or the table of figures changes. */
 export const CIRCUIT_STORE_VERSION = 1;
 
-const FIRST_YEAR = 2018;
 /** Looking at a session means downloading it, so one request looks at only so many. */
 const MOST_SESSIONS = 6;
 /** Qualifying has the cleanest laps and many runs through the pits. */

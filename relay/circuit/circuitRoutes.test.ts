@@ -92,6 +92,11 @@ it("borrows from the nearest year, until the year's own laps exist", async () =>
   expect(relay.prepared()).toEqual([2, 3]);
 });
 
+it('borrows nothing for a year that has no season', async () => {
+  const relay = relayWith([{ season: 2025, key: 1, timeline }]);
+  expect(await relay.get('7?year=1950')).toEqual({ code: 'unknown', message: expect.stringContaining('no 1950') });
+});
+
 it('gains a pit lane from a later session', async () => {
   const relay = relayWith([
     { season: 2025, key: 1, timeline },

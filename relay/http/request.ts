@@ -1,6 +1,6 @@
 import type { FastifyRequest } from 'fastify';
 import type { ZodType } from 'zod';
-import type { SeasonId } from '../../timing/model/calendar';
+import { FIRST_YEAR, type SeasonId } from '../../timing/model/calendar';
 import { Failure } from '../../timing/model/failure';
 import type { ViewerToken } from '../ports';
 
@@ -17,8 +17,12 @@ export const paramOf = (request: FastifyRequest, name: string): string =>
 
 export function parseSeason(written: string): SeasonId {
   if (written === 'demo') return written;
-  if (/^\d{4}$/.test(written)) return Number(written);
-  throw new Failure('badRequest', `"${written}" is not a season. Give a year such as 2026, or "demo".`);
+  if (!/^\d{4}$/.test(written)) {
+    throw new Failure('badRequest', `"${written}" is not a season. Give a year such as 2026, or "demo".`);
+  }
+  const [year, lastYear] = [Number(written), new Date().getUTCFullYear() + 1];
+  if (year >= FIRST_YEAR && year <= lastYear) return year;
+  throw new Failure('unknown', `There is no ${year} season here. Give a year from ${FIRST_YEAR} to ${lastYear}.`);
 }
 
 /** The route's `:year`. */

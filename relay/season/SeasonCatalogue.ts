@@ -1,12 +1,6 @@
 import { DEMO_YEAR } from '../../stand-in/demo/identity';
 import { readSessionInfo, sessionTypeOf } from '../../timing/feed/sessionInfo';
-import {
-  FIRST_YEAR,
-  isRacing,
-  sessionHeaderSchema,
-  type SeasonId,
-  type SessionHeader,
-} from '../../timing/model/calendar';
+import { isRacing, sessionHeaderSchema, type SeasonId, type SessionHeader } from '../../timing/model/calendar';
 import { Failure } from '../../timing/model/failure';
 import { readJson } from '../archive/readJson';
 import { savedSessionInfo } from '../archive/savedSessionInfo';
@@ -36,6 +30,7 @@ export interface Listing extends Progress, Coverage {
   broadcast: Broadcast;
   /** The archive has just refused or failed to give its index. */
   archiveShut: boolean;
+  hasIndex: boolean;
 }
 
 const withoutArchive = (session: SessionHeader): SessionHeader => ({ ...session, archivePath: null });
@@ -68,7 +63,9 @@ export class SeasonCatalogue implements Catalogue {
   }
 
   async archivedSessions(season: SeasonId, token: ViewerToken): Promise<SessionHeader[]> {
-    return sessionsOf(await this.list(season, patient(token))).filter(({ archivePath }) => archivePath !== null);
+    const listing = await this.list(season, patient(token));
+    if (listing.archiveShut && !listing.hasIndex) throw listing.failure;
+    return sessionsOf(listing).filter(({ archivePath }) => archivePath !== null);
   }
 
   async list(season: SeasonId, asker: Asker): Promise<Listing> {
@@ -76,10 +73,6 @@ export class SeasonCatalogue implements Catalogue {
     const source = this.options.sources.of(season);
     const demo = season === 'demo';
     const year = demo ? DEMO_YEAR : season;
-    const lastYear = new Date(nowMs).getUTCFullYear() + 1;
-    if (year < FIRST_YEAR || year > lastYear) {
-      throw new Failure('unknown', `There is no ${year} season here. Give a year from ${FIRST_YEAR} to ${lastYear}.`);
-    }
 
     let index = await this.index(source, year, asker);
     // An old index will do for an asker in a hurry, but with none there is nothing to show.
@@ -108,9 +101,19 @@ export class SeasonCatalogue implements Catalogue {
     const calendar = demo ? [] : (this.options.calendar?.() ?? []).filter((session) => startsIn(year, session));
     const planned = [...unlisted.map(checked), ...calendar];
     const meetings = assembleMeetings({ keyed, planned, announcedYear: demo ? null : year }, nowMs);
-    const coverage = demo ? { fromStart: true, toEnd: true } : coverageOf(year, meetings, !!index.value, nowMs);
+    const hasIndex = Boolean(index.value);
+    const coverage = demo ? { fromStart: true, toEnd: true } : coverageOf(year, meetings, hasIndex, nowMs);
     if (unread.some(({ name }) => isRacing(sessionTypeOf(name, year)))) coverage.fromStart = false;
-    return { year, source, meetings, broadcast, archiveShut, ...coverage, ...combinedProgress([index, ...found]) };
+    return {
+      year,
+      source,
+      meetings,
+      broadcast,
+      archiveShut,
+      hasIndex,
+      ...coverage,
+      ...combinedProgress([index, ...found]),
+    };
   }
 
   private index(source: Source, year: number, asker: Asker): Promise<Recalled<SeasonIndex>> {

@@ -86,6 +86,14 @@ export class SeasonReports {
     };
   }
 
+  async meeting(season: SeasonId, meetingKey: number, token: ViewerToken): Promise<Meeting> {
+    const { meetings, missing, failure } = await this.season(season, patient(token));
+    const meeting = findMeeting(meetings, meetingKey);
+    if (meeting) return meeting;
+    if (missing && failure) throw new Failure(failure.code, failure.message);
+    throw new Failure('unknown', `The ${season} season has no meeting ${meetingKey}.`);
+  }
+
   async standings(season: SeasonId, token: ViewerToken): Promise<Standings> {
     const survey = await this.survey(season, patient(token));
     const { history, run, classifications } = survey;

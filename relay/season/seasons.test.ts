@@ -158,6 +158,14 @@ describe('a season with gaps', () => {
     expect(log.warn.mock.calls).toEqual([[expect.stringContaining(`Sprint in 2025/Index.json. ${cause}`)]]);
   });
 
+  it.each(['2025/archive', '2024/archive', '2024/meetings/1240'])(
+    'passes a refusal on for %s, and does not answer that there is nothing',
+    async (path) => {
+      const get = await seasonRelay(refusing('signInNeeded'));
+      expect((await get(path)).code).toBe('signInNeeded');
+    },
+  );
+
   it('asks a shut archive once, and does not wait on a silent one for each race', async () => {
     const shut = refusing('signInNeeded');
     const season = await (await seasonRelay(shut))(2022);

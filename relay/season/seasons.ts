@@ -1,13 +1,11 @@
 import type { FastifyPluginAsync, FastifyRequest } from 'fastify';
-import { findMeeting } from '../../timing/model/calendar';
-import { Failure } from '../../timing/model/failure';
 import { keyOf, seasonOf, tokenOf } from '../http/request';
 import type { Catalogue, OnAir, Sources } from '../ports';
 import type { Log } from '../runtime/log';
 import { JsonStore } from '../store/JsonStore';
 import { FlagRecords } from './FlagRecords';
 import { openCalendar } from './ownersCalendar';
-import { patient, type Asker } from './Remembered';
+import type { Asker } from './Remembered';
 import { SeasonCatalogue } from './SeasonCatalogue';
 import { SeasonReports } from './SeasonReports';
 
@@ -46,12 +44,9 @@ export async function openSeasons(
     app.get('/api/seasons/:year/archive', async (request) => ({
       sessions: await catalogue.archivedSessions(seasonOf(request), tokenOf(request)),
     }));
-    app.get('/api/seasons/:year/meetings/:meetingKey', async (request) => {
-      const [season, key] = [seasonOf(request), keyOf(request, 'meetingKey')];
-      const meeting = findMeeting((await reports.season(season, patient(tokenOf(request)))).meetings, key);
-      if (!meeting) throw new Failure('unknown', `The ${season} season has no meeting ${key}.`);
-      return meeting;
-    });
+    app.get('/api/seasons/:year/meetings/:meetingKey', (request) =>
+      reports.meeting(seasonOf(request), keyOf(request, 'meetingKey'), tokenOf(request)),
+    );
     app.get('/api/seasons/:year/sessions/:key/result', (request) =>
       reports.result(seasonOf(request), keyOf(request, 'key'), tokenOf(request)),
     );
