@@ -27,6 +27,13 @@ describe('a folder', () => {
     expect(await readJson(folder, LAP_COUNT, null)).toEqual({ CurrentLap: 2, TotalLaps: 9 });
   });
 
+  it('spends nothing on the holes in a list', async () => {
+    const { archive, save } = smallArchive();
+    save('LapCount.jsonStream', '00:00:00.000{"Laps":["a"]}\n00:00:01.000{"Laps":{"1":"b","900":"c","9000":"d"}}');
+    const Laps = { 0: 'a', 1: 'b', 900: 'c', 9000: 'd' };
+    expect(await readJson(new FolderArchive(archive), LAP_COUNT, null)).toEqual({ Laps });
+  });
+
   it('finds a file whose name is in another letter case', async () => {
     const { archive, session } = smallArchive();
     renameSync(join(session, 'LapCount.jsonStream'), join(session, 'lapcount.jsonstream'));

@@ -79,11 +79,9 @@ describe('merging', () => {
   });
 
   it('leaves prototypes and list lengths alone', () => {
-    const state = mergeDelta(
-      { list: [1] },
-      JSON.parse('{"__proto__":{"polluted":1},"list":{"length":9,"4000000000":1}}'),
-    );
+    const state = mergeDelta({ list: [1] }, JSON.parse('{"__proto__":{"polluted":1},"list":{"length":9}}'));
     expect([state, 'polluted' in {}]).toEqual([{ list: [1] }, false]);
+    expect(mergeDelta([1], { 4000000000: 2 })).toEqual({ 0: 1, 4000000000: 2 });
   });
 });
 

@@ -1,7 +1,5 @@
 /** The deepest real topic nests 8 levels. */
 export const MAX_NESTING = 32;
-/** How far past its end a list may be patched; a few updates can be lost, but not thousands. */
-const MAX_LIST_HOLE = 1000;
 
 type Container = Record<string, unknown>;
 
@@ -39,13 +37,15 @@ function mergeAtDepth(state: unknown, delta: unknown, depth: number, most: numbe
     return delta.map((item) => mergeAtDepth(undefined, item, depth + 1, most));
   }
 
-  const target = isContainer(state) ? state : {};
-  const list = Array.isArray(target) ? target : null;
+  let target: Container = isContainer(state) ? state : {};
+  let list: unknown[] | null = Array.isArray(target) ? target : null;
   for (const key in delta) {
     const value = delta[key];
     if (key === '_deleted') {
       if (Array.isArray(value)) for (const gone of value) if (gone !== 'length') delete target[String(gone)];
-    } else if (list ? Number(key) < list.length + MAX_LIST_HOLE : key !== '_kf' && key !== '__proto__') {
+    } else if (list ? Number(key) >= 0 : key !== '_kf' && key !== '__proto__') {
+      // After lost updates a list goes on as an object keyed by index, in which holes cost nothing.
+      if (list && Number(key) > list.length) [target, list] = [{ ...target }, null];
       if (most < Infinity && target[key] === undefined) checkLength((list ?? Object.keys(target)).length + 1, most);
       target[key] = isContainer(value) ? mergeAtDepth(target[key], value, depth + 1, most) : value;
     }
