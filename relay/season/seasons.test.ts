@@ -166,6 +166,11 @@ describe('a season with gaps', () => {
     },
   );
 
+  it('refuses an index of more sessions than any season has', async () => {
+    const get = await seasonRelay(archiveOf({ '2025/Index.json': { Meetings: [{ Sessions: Array(1001).fill({}) }] } }));
+    expect(await get(2025)).toEqual({ code: 'tooLarge', message: expect.stringContaining('1000 sessions') });
+  });
+
   it('asks a shut archive once, and does not wait on a silent one for each race', async () => {
     const shut = refusing('signInNeeded');
     const season = await (await seasonRelay(shut))(2022);
