@@ -1,4 +1,4 @@
-import { StyleSheet, type TextStyle, type ViewStyle } from 'react-native';
+import { PixelRatio, Platform, StyleSheet, type TextStyle, type ViewStyle } from 'react-native';
 import { MINI_SECTOR, type TimeStatus } from '../../timing/model/session';
 import type { Column } from '../screens/Session/Leaderboard/arrangements';
 import {
@@ -50,6 +50,9 @@ const FIGURE_SIZE = 12.8;
 /** Of the monospaced font, as a share of its size. */
 const CHARACTER_WIDTH = 0.61;
 
+/** Android rounds type up to a whole pixel, which would wrap a figure's last digit out of sight. */
+const notAbove = (size: number): number => (Platform.OS === 'android' ? size - 1 / PixelRatio.get() : size);
+
 interface Box {
   left: number;
   top: number;
@@ -83,12 +86,18 @@ export function tableStyles(layout: TableLayout): TableStyles {
   const [height, plateHeight] = [CELL_HEIGHT, 19].map((size) => Math.round(size * scale)) as [number, number];
   const type = (size: number, fontFamily: string = mono.regular): TextStyle => ({
     fontFamily,
-    fontSize: size * scale,
+    fontSize: notAbove(size * scale),
     lineHeight: height,
   });
   // Each cell is placed by itself, so that a changing figure moves nothing else and needs no wrapper.
   const cell = { position: 'absolute', height, paddingHorizontal: CELL_PADDING * scale } as const;
-  const figure = (size: number): TextStyle => ({ ...cell, ...type(size), textAlign: 'right', borderRadius: radii.tag });
+  const figure = (size: number): TextStyle => ({
+    ...cell,
+    ...type(size),
+    paddingLeft: 0,
+    textAlign: 'right',
+    borderRadius: radii.tag,
+  });
   const segment = (backgroundColor: string, share: number): ViewStyle => ({
     backgroundColor,
     height: Math.max(1, Math.round(share * MINI_SECTOR_HEIGHT * scale)),
@@ -161,7 +170,9 @@ export function tableStyles(layout: TableLayout): TableStyles {
     boxes,
     squeezed(column, text) {
       const room = (boxes[column]!.width - 2 * CELL_PADDING * scale) / text.length;
-      return room < FIGURE_SIZE * scale * CHARACTER_WIDTH ? { fontSize: Math.floor(room) / CHARACTER_WIDTH } : null;
+      return room < FIGURE_SIZE * scale * CHARACTER_WIDTH
+        ? { fontSize: notAbove(Math.floor(room) / CHARACTER_WIDTH) }
+        : null;
     },
     segments: StyleSheet.create({
       [MINI_SECTOR.notReached]: segment(palette.rule, 0.25),
