@@ -51,7 +51,7 @@ export function watchConnection(origin: string): () => void {
     if (!offline) retryCalls();
   };
 
-  // Left alone, NetInfo would test the connection against a host of Google's.
+  // Left alone, NetInfo would test the connection against a host of Google's, so nothing else may listen to it.
   NetInfo.configure({
     reachabilityUrl: `${origin}/healthz`,
     reachabilityTest: async (response) => response.ok,

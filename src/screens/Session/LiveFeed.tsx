@@ -1,4 +1,3 @@
-import NetInfo from '@react-native-community/netinfo';
 import { useEffect } from 'react';
 import { AppState } from 'react-native';
 import { LiveSession } from '../../services/LiveSession';
@@ -12,20 +11,14 @@ export function LiveFeed({ season }: { season: 'demo' | undefined }): null {
   useEffect(() => {
     if (!origin) return;
     const session = new LiveSession(season ?? 'real', origin);
-    let connected: boolean | null = null;
     const foreground = AppState.addEventListener('change', (state) => state === 'active' && session.wake());
     const stopRetries = useConnectionStore.subscribe((now, before) => {
       if (now.retries !== before.retries) session.wake();
       else if (now.offline && !before.offline) session.reconnect();
     });
-    const stopNetwork = NetInfo.addEventListener(({ isConnected }) => {
-      if (isConnected && connected === false) session.wake();
-      connected = isConnected;
-    });
     return () => {
       foreground.remove();
       stopRetries();
-      stopNetwork();
       session.close();
     };
   }, [season, origin]);
