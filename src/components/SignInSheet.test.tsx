@@ -3,6 +3,7 @@ import AsyncStorage from '@react-native-async-storage/async-storage';
 import { QueryClient, QueryClientProvider } from '@tanstack/react-query';
 import { act, fireEvent, render, screen, waitFor } from '@testing-library/react-native';
 import * as SecureStore from 'expo-secure-store';
+import { Networking } from 'react-native';
 import { PaperProvider } from 'react-native-paper';
 import '../i18n';
 import { SubscriptionCard } from '../screens/Settings/SubscriptionCard';
@@ -19,6 +20,8 @@ jest.mock('expo-secure-store', () => ({
 }));
 jest.mock('../hooks/useRelayQuery', () => ({ useRelayQuery: () => ({ data: { hub: 'sport' }, fetching: false }) }));
 
+const clearCookies = jest.spyOn(Networking, 'clearCookies').mockImplementation(() => {});
+
 const jwt = (claims) => `eyJhbGciOiJSUzI1NiJ9.${Buffer.from(JSON.stringify(claims)).toString('base64url')}.c2ln`;
 const token = jwt({ exp: Date.now() / 1000 + 4 * 86_400, SubscriptionStatus: 'active' });
 const cookie = `login-session=${encodeURIComponent(JSON.stringify({ data: { subscriptionToken: token } }))}`;
@@ -31,6 +34,7 @@ async function paste(text) {
 }
 
 beforeEach(async () => {
+  clearCookies.mockClear();
   await signOut('real');
   useSubscriptionStore.setState({ signingIn: null });
   await render(
@@ -55,6 +59,7 @@ test("the sport's page hands over its cookie, and only the keychain keeps the to
     keychainAccessible: 'thisDeviceOnly',
   });
   expect(JSON.stringify(await AsyncStorage.multiGet(await AsyncStorage.getAllKeys()))).not.toContain(token);
+  expect(clearCookies).toHaveBeenCalledTimes(1);
 
   await fireEvent.press(screen.getByTestId('sign-out'));
   await screen.findByText('Signed out');

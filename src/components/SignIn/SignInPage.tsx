@@ -1,6 +1,6 @@
-import { useState, type ReactElement } from 'react';
+import { useEffect, useState, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
-import { useWindowDimensions, View } from 'react-native';
+import { Networking, useWindowDimensions, View } from 'react-native';
 import { WebView } from 'react-native-webview';
 import { signInSheet } from '../../styles/live.styles';
 import { belongsToSignIn } from '../../utils/signInHosts';
@@ -29,6 +29,8 @@ export function SignInPage({ url, onCookie }: SignInPageProps): ReactElement {
   const { t } = useTranslation(['live', 'common']);
   const { height } = useWindowDimensions();
   const [failed, setFailed] = useState(false);
+  // On Android a private web view only begins empty: its cookies, the token among them, would stay on disk.
+  useEffect(() => () => Networking.clearCookies(() => {}), []);
 
   return (
     <View style={[signInSheet.page, { height: height * SHARE_OF_WINDOW }]}>
