@@ -31,18 +31,34 @@ const preferencesSchema = z.object({
 });
 type Preferences = z.infer<typeof preferencesSchema>;
 
+const STORED = { name: 'preferences', version: 1 };
 const defaults = preferencesSchema.parse({});
+
+/** Once running, a browser tab keeps its own driver and views, and shares the rest with the others. */
+function merge(stored: unknown, current: Preferences): Preferences {
+  const saved = preferencesSchema.catch(defaults).parse(stored);
+  const { tvDelayS, hideResults, language, relayAddress, bookmarks } = saved;
+  return current === defaults ? saved : { ...current, tvDelayS, hideResults, language, relayAddress, bookmarks };
+}
 
 export const usePreferencesStore = create<Preferences>()(
   persist(() => defaults, {
-    name: 'preferences',
-    version: 1,
+    ...STORED,
     storage: createJSONStorage(() => AsyncStorage),
     skipHydration: true,
     migrate: (stored) => stored,
-    merge: (stored) => preferencesSchema.catch(defaults).parse(stored),
+    merge,
   }),
 );
+
+// Each save writes everything, so a tab that is playing would soon undo what was chosen in another.
+if (process.env.EXPO_OS === 'web') {
+  addEventListener('storage', ({ key, newValue }) => {
+    // Tabs of two versions would migrate each other's saves without end.
+    if (key === STORED.name && newValue && JSON.parse(newValue).version === STORED.version)
+      void usePreferencesStore.persist.rehydrate();
+  });
+}
 
 export function setPreferences(change: Partial<Preferences>): void {
   // A full disk must not undo the choice on screen.
