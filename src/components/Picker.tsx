@@ -9,6 +9,8 @@ import { Words } from './Words';
 
 const MENU_WIDTH = 290;
 const MENU_ROWS = 8.5;
+/** Left alone, a modal turns an iPhone's screen upright. */
+const ORIENTATIONS = ['portrait', 'portrait-upside-down', 'landscape'] as const;
 
 type Props<Value> = ChoiceProps<Value> & {
   testID?: string;
@@ -53,7 +55,7 @@ export function Picker<Value>({ label, options, value, onChange, testID, face }:
         </Words>
         <Glyph name="chevron-down" size={18} tone="sky" />
       </Touch>
-      <Modal transparent visible={open} onRequestClose={close} aria-label={label}>
+      <Modal transparent visible={open} supportedOrientations={ORIENTATIONS} onRequestClose={close} aria-label={label}>
         <Pressable role="button" aria-label={t('close')} onPress={close} style={StyleSheet.absoluteFill} />
         <ScrollView
           ref={list}
