@@ -5,5 +5,5 @@ import { palette } from '../styles/tokens';
 
 export function Spinner({ size = 'small' }: { size?: 'small' | 'large' }): ReactElement {
   const { t } = useTranslation();
-  return <ActivityIndicator aria-label={t('loading')} size={size} color={palette.sky} />;
+  return <ActivityIndicator accessibilityLabel={t('loading')} size={size} color={palette.sky} />;
 }

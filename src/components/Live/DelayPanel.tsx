@@ -1,5 +1,5 @@
 import Slider from '@react-native-community/slider';
-import { useState, type ReactElement } from 'react';
+import { useRef, useState, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 import { LONGEST_DELAY_S } from '../../../timing/live/LiveEdge';
@@ -22,6 +22,8 @@ export function DelayPanel(): ReactElement {
   const delayS = usePreferencesStore((preferences) => preferences.tvDelayS);
   /** Applied on release: passing through shorter delays would show what the TV has not. */
   const [draggedS, setDraggedS] = useState<number | null>(null);
+  /** A screen reader moves the slider with no drag, and so with no release. */
+  const dragging = useRef(false);
   const shown = formatDuration((draggedS ?? delayS) * 1000);
 
   return (
@@ -51,7 +53,9 @@ export function DelayPanel(): ReactElement {
         </View>
         <Slider
           testID="delay-slider"
-          aria-label={t('delay.title')}
+          // A phone's own slider does not read the `aria-` props.
+          accessibilityLabel={t('delay.title')}
+          accessibilityValue={{ text: shown }}
           aria-valuemin={0}
           aria-valuemax={LONGEST_DELAY_S}
           aria-valuenow={delayS}
@@ -63,8 +67,10 @@ export function DelayPanel(): ReactElement {
           minimumTrackTintColor={palette.sky}
           maximumTrackTintColor={palette.ash}
           thumbTintColor={palette.chalk}
-          onValueChange={setDraggedS}
+          onSlidingStart={() => (dragging.current = true)}
+          onValueChange={(seconds) => (dragging.current ? setDraggedS(seconds) : setDelay(seconds))}
           onSlidingComplete={(seconds) => {
+            dragging.current = false;
             setDelay(seconds);
             setDraggedS(null);
           }}

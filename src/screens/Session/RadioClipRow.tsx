@@ -35,7 +35,13 @@ export const RadioClipRow = memo(function RadioClipRow({ clip }: { clip: TeamRad
         <View style={styles.speaker}>
           <Words bold>{name}</Words>
           <View style={styles.heading}>
-            <Words size="caption" tone={status === 'resting' ? 'ash' : 'chalk'} bold caps aria-live="polite">
+            <Words
+              size="caption"
+              tone={status === 'resting' ? 'ash' : 'chalk'}
+              bold
+              caps
+              accessibilityLiveRegion="polite"
+            >
               {t(`radio.status.${status}`)}
             </Words>
             <CircuitTime at={clip.at} />

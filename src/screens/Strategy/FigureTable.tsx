@@ -35,7 +35,7 @@ function CellContent({ cell }: { cell: Cell }): ReactElement {
 function SessionBest({ time }: { time: string }): ReactElement {
   const { t } = useTranslation('strategy');
   return (
-    <View testID="session-best" role="img" aria-label={t('sessionBest', { time })} style={styles.best}>
+    <View testID="session-best" accessible role="img" aria-label={t('sessionBest', { time })} style={styles.best}>
       <Figure bold tone="night">
         {time}
       </Figure>
