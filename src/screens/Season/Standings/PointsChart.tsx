@@ -7,7 +7,8 @@ import type { Standing } from '../../../../timing/results/standings';
 import { useSize } from '../../../hooks/useSize';
 import { chart as styles } from '../../../styles/standings.styles';
 import { mono, palette, typeScale } from '../../../styles/tokens';
-import { spreadLabels, type ChartColumn } from './chartLayout';
+import { spreadLabels } from '../../../utils/strategyLayout';
+import type { ChartColumn } from './chartLayout';
 import { useStandingsWording } from './useStandingsWording';
 
 const MIN_HEIGHT = 260;
@@ -41,8 +42,8 @@ export function PointsChart({ rows, columns, read, onPoint }: Props): ReactEleme
   const values = columns.flatMap(({ valueFor }) => rows.map(({ id }) => valueFor(id)));
   const x = scaleLinear([first.x, last.x], [MARGIN.left, right]);
   const y = scaleLinear([Math.min(0, ...values), Math.max(0, ...values)], [bottom, MARGIN.top]).nice();
-  const endYs = rows.map(({ id }) => y(last.valueFor(id)));
-  const labelYs = spreadLabels(endYs, LABEL_HEIGHT, bottom);
+  const labels = rows.map(({ id }) => ({ centre: y(last.valueFor(id)), width: LABEL_HEIGHT }));
+  const labelYs = spreadLabels(labels, bottom + LABEL_HEIGHT / 2).map((top) => top + LABEL_HEIGHT / 2);
   const roundWidth = (right - MARGIN.left) / (last.x - first.x || 1);
   const ticked = columns.filter((column) => (last.x - column.x) % Math.ceil(TICK_WIDTH / roundWidth) === 0);
   const summary = rows.map((row) => `${words.name(row)} ${words.figure(last.valueFor(row.id))}`).join(', ');

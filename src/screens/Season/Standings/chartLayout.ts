@@ -35,12 +35,3 @@ export function chartColumns(stages: readonly Stage[], kind: StandingKind, measu
   if (!columns[0] || !opening) return columns;
   return [{ x: columns[0].x - 1, label: '', stage: null, valueFor: measured(opening, measure) }, ...columns];
 }
-
-/** Moves labels, given top first, apart until each has `gap` to itself and none is below `bottom`. */
-export function spreadLabels(wanted: readonly number[], gap: number, bottom: number): number[] {
-  let floor = -Infinity;
-  return wanted.map((y, at) => {
-    floor = Math.max(y, floor + gap);
-    return Math.min(floor, bottom - (wanted.length - 1 - at) * gap);
-  });
-}
