@@ -33,14 +33,14 @@ function codeInBody(body: unknown): RelayFailureCode {
 }
 
 /** Rejects with a `RelayError`, unless the call was cancelled. */
-export const relayHttp = axios.create({ timeout: CALL_TIMEOUT_MS });
+const relayHttp = axios.create({ timeout: CALL_TIMEOUT_MS });
 
 relayHttp.interceptors.request.use(async (request) => {
   const origin = relayUrl();
   if (!origin) throw new RelayError('noRelay');
   request.baseURL = origin;
-  const season = DEMO_CALL.test(request.url ?? '') ? 'demo' : new Date().getFullYear();
-  const token = request.url?.startsWith('/api/') ? await tokenFor(season, origin) : null;
+  const realm = DEMO_CALL.test(request.url ?? '') ? 'demo' : 'real';
+  const token = request.url?.startsWith('/api/') ? await tokenFor(realm, origin) : null;
   if (token) request.headers.setAuthorization(BEARER + token);
   return request;
 });
