@@ -1,5 +1,5 @@
 import { FEATURED } from '../stand-in/demo/identity';
-import { expect, test } from './testing/fixtures';
+import { expect, PHONE, test } from './testing/fixtures';
 import { CHINA_SPRINT, expectPlayheadAt, rows, secondsOn } from './testing/session';
 import { dots, pictureOf } from './testing/trackMap';
 
@@ -132,6 +132,15 @@ test('playback waits for a late chunk, visibly, and then goes on', async ({ page
   late.resolve();
   await expect(page.getByTestId('buffering')).toBeHidden();
   await expect(page.getByTestId('transport-time')).not.toHaveText('10:55');
+});
+
+test('on a phone, pages out of sight keep up while messages arrive', async ({ page, archiveUrl }) => {
+  await page.setViewportSize(PHONE.viewport);
+  await page.goto(`${archiveUrl}${CHINA_SPRINT}?at=00:47:50`);
+  for (const control of ['page-track', 'speed-4', 'transport-play']) await page.getByTestId(control).click();
+  await expectPlayheadAt(page, /^48:/);
+  await expect(page.getByTestId('pane-race-control')).toContainText('DOUBLE YELLOW IN TRACK SECTOR 13');
+  await expect(page.getByTestId('pane-fault')).toHaveCount(0);
 });
 
 test("one pane's failure leaves the others playing", async ({ page }) => {

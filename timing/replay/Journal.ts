@@ -54,9 +54,14 @@ export class Journal {
     return values[countUpTo(times, offsetMs) - 1] ?? null;
   }
 
-  /** Everything of a kind so far, with revisions applied. The same array for as long as nothing is added to it. */
-  list<K extends JournalKind>(kind: K, offsetMs: number): readonly JournalValues[K][] {
-    return this.series(kind).listAt(offsetMs);
+  /**
+   * Gives everything of a kind so far, with revisions applied. It keeps each list, whatever other moment is read
+   * meanwhile, and shares it with the moment read before if nothing was added since.
+   */
+  listsAt(offsetMs: number): <K extends JournalKind>(kind: K) => readonly JournalValues[K][] {
+    const lists: Partial<Record<JournalKind, unknown>> = {};
+    return <K extends JournalKind>(kind: K) =>
+      (lists[kind] ??= this.series(kind).listAt(offsetMs)) as readonly JournalValues[K][];
   }
 
   private series<K extends JournalKind>(kind: K): Series<JournalValues[K]> {

@@ -81,6 +81,7 @@ export class Timeline {
   at(offsetMs: number): SessionState {
     const { history, flatStints } = this;
     const untilMs = Math.min(offsetMs, this.endMs);
+    const list = history.listsAt(untilMs);
     // The lists are getters, so that a seek pays only for what is on screen.
     return {
       offsetMs,
@@ -93,31 +94,31 @@ export class Timeline {
       drivers: history.latest('drivers', untilMs) ?? NO_DRIVERS,
       lines: this.lineReader.read(this.chunks.get(chunkIndexAt(untilMs)), untilMs),
       get messages() {
-        return history.list('message', untilMs);
+        return list('message');
       },
       get radio() {
-        return history.list('radio', untilMs);
+        return list('radio');
       },
       get laps() {
-        return history.list('lap', untilMs);
+        return list('lap');
       },
       get stints() {
-        const byDriver = history.list('stints', untilMs);
+        const byDriver = list('stints');
         const stints = flatStints.get(byDriver) ?? byDriver.flatMap((driver) => driver.stints);
         flatStints.set(byDriver, stints);
         return stints;
       },
       get pitStops() {
-        return history.list('pitStop', untilMs);
+        return list('pitStop');
       },
       get lapPositions() {
-        return history.list('lapPosition', untilMs);
+        return list('lapPosition');
       },
       get overtakes() {
-        return history.list('overtake', untilMs);
+        return list('overtake');
       },
       get bestSectors() {
-        return history.list('bestSectors', untilMs);
+        return list('bestSectors');
       },
     };
   }
