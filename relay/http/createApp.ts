@@ -56,6 +56,10 @@ export async function createApp(allowedHosts: readonly string[], limits: Limits,
     callers.check(request.headers);
     reply.header('cache-control', 'no-cache');
   });
+  // A phone's HTTP cache would keep the request, token and all, beside the answer.
+  app.addHook('onSend', async (request, reply) => {
+    if (request.headers.authorization) reply.header('cache-control', 'no-store');
+  });
   // Only the origins that passed the check above get this far.
   await app.register(cors, { origin: true, allowedHeaders: ['authorization', 'content-type', 'range'], maxAge: 600 });
 

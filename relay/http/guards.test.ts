@@ -103,3 +103,8 @@ it('a request that never arrives whole is dropped', async () => {
   slow.write('GET /healthz HTTP/1.1\r\n');
   expect(await text(slow)).toContain('408');
 });
+
+it('lets no cache keep a request that holds a token', async () => {
+  expect((await ask('/healthz')).headers['cache-control']).toBe('no-cache');
+  expect((await ask(`/${SCRIPT}`, { authorization: 'Bearer a.b.c' })).headers['cache-control']).toBe('no-store');
+});
