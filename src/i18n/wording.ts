@@ -1,4 +1,5 @@
 import type { TFunction } from 'i18next';
+import type { SessionType } from '../../timing/model/calendar';
 import type { Compound } from '../../timing/model/session';
 import { remembered } from '../utils/remembered';
 
@@ -13,6 +14,8 @@ export interface Wording {
   /** Translates `+1 LAP` and `LAP 12`; times keep their timing-screen form. */
   gap(text: string): string;
   compound(compound: Compound): string;
+  /** `Q2`, or `SQ2` in sprint qualifying. Before any has begun, the first. */
+  part(type: SessionType, part: number | null): string;
   /** These four take the feed's English name, and keep one that they do not know. */
   sessionName(name: string): string;
   meetingName(name: string): string;
@@ -47,7 +50,10 @@ export function createWording(t: TFunction<'names'>, locale: string): Wording {
       if (behind) return t('lapsBehind', { count: Number(behind[1]) });
       return text.startsWith('LAP ') ? t('leaderLap', { lap: text.slice('LAP '.length) }) : text;
     },
-    compound: (compound) => t(`compound.${compound}`),
+    compound: remembered((compound: Compound) => t(`compound.${compound}`)),
+    part: remembered((type: SessionType, part: number | null) =>
+      t(type === 'sprint_qualifying' ? 'sprintPart' : 'part', { part: part ?? 1 }),
+    ),
     sessionName(name) {
       const [, kind, number] = /^(Practice|Day) (\d+)$/.exec(name) ?? [];
       return number ? t(kind === 'Day' ? 'day' : 'practice', { number }) : named('session', name);

@@ -1,10 +1,13 @@
 import { useMemo, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
-import { StyleSheet, View } from 'react-native';
+import { Platform, StyleSheet, View } from 'react-native';
 import { useReducedMotion } from '../../hooks/useReducedMotion';
 import type { MapTraffic, Size } from '../../types/map';
 import { CarDot } from './CarDot';
 import { CarPainter, dotSize } from './CarPainter';
+
+/** Phones have no `listbox` role. */
+const LIST_ROLE = Platform.select({ web: 'listbox', default: 'list' }) as 'list';
 
 export function useCarPainter(): CarPainter {
   const reducedMotion = useReducedMotion();
@@ -23,7 +26,7 @@ export function CarLayer({ painter, traffic: { cars, selected, select }, size }:
   // The last cars get the furthest codes, whose lines should pass under the nearer ones.
   const backToFront = [...cars].reverse();
   return (
-    <View role={'listbox' as 'list'} aria-label={t('cars')} style={StyleSheet.absoluteFill}>
+    <View role={LIST_ROLE} aria-label={t('cars')} style={StyleSheet.absoluteFill}>
       {backToFront.map((car) => (
         <CarDot
           key={car.id}

@@ -28,7 +28,7 @@ export function MapHeader({ circuit }: { circuit: Circuit }): ReactElement {
       ) : (
         <View style={track.title}>
           <Words size="body" bold numberOfLines={1}>
-            {header.circuitName}
+            {wording.circuit(header.circuitName)}
           </Words>
           <Words size="caption" tone="ash" numberOfLines={1}>
             {t('summary', { kilometres, count: circuit.corners.at(-1)?.number ?? 0 })}

@@ -1,9 +1,10 @@
 import BottomSheet, { BottomSheetBackdrop, BottomSheetScrollView } from '@gorhom/bottom-sheet';
 import type { BottomSheetBackdropProps } from '@gorhom/bottom-sheet';
-import { useEffect, type ReactElement, type ReactNode } from 'react';
+import type { ReactElement, ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
-import { BackHandler, View } from 'react-native';
+import { View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
+import { useBackButton } from '../../hooks/useBackButton';
 import { signInSheet } from '../../styles/live.styles';
 import { useSheetBounds } from './useSheetBounds';
 
@@ -32,14 +33,7 @@ function Backdrop(props: BottomSheetBackdropProps): ReactElement {
 export function SheetFrame({ label, onClose, children }: SheetFrameProps): ReactElement {
   const insets = useSafeAreaInsets();
   const { maxHeight, ...margins } = useSheetBounds();
-
-  useEffect(() => {
-    const backButton = BackHandler.addEventListener('hardwareBackPress', () => {
-      onClose();
-      return true;
-    });
-    return () => backButton.remove();
-  }, [onClose]);
+  useBackButton(onClose);
 
   return (
     <BottomSheet

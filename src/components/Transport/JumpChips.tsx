@@ -3,6 +3,7 @@ import { useTranslation } from 'react-i18next';
 import { ScrollView, View } from 'react-native';
 import type { Landmarks } from '../../../timing/replay/landmarks';
 import { useSessionFrame, useSessionSource } from '../../hooks/useSessionFrame';
+import { useWording } from '../../hooks/useWording';
 import { player } from '../../services/player';
 import { usePreferencesStore } from '../../store/usePreferencesStore';
 import { transport } from '../../styles/transport.styles';
@@ -30,6 +31,7 @@ interface Props {
 
 export function JumpChips({ landmarks, onReveal }: Props): ReactElement {
   const { t } = useTranslation('session');
+  const wording = useWording();
   const { header, live } = useSessionSource();
   const driverNumber = usePreferencesStore((preferences) => preferences.selectedDriver);
   const driver = useSessionFrame(({ drivers }) => drivers[driverNumber ?? '']?.code ?? driverNumber);
@@ -42,10 +44,7 @@ export function JumpChips({ landmarks, onReveal }: Props): ReactElement {
       case 'stop':
         return [`stop-${jump.number}`, t('jump.stop', { driver, number: jump.number, lap: jump.lap })];
       case 'part':
-        return [
-          `part-${jump.part}`,
-          t(header.type === 'sprint_qualifying' ? 'jump.sprintPart' : 'jump.part', { part: jump.part }),
-        ];
+        return [`part-${jump.part}`, wording.part(header.type, jump.part)];
       default:
         return [jump.kind, t(`jump.${jump.kind}`)];
     }

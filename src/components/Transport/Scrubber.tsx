@@ -54,6 +54,7 @@ export function Scrubber({ landmarks, covered }: { landmarks: Landmarks; covered
   /** The slider moves its own thumb during a drag, and would fight a value given to it. */
   const [grabbedAt, setGrabbedAt] = useState<number | null>(null);
   const wasPlaying = useRef(false);
+  const spoken = formatDuration(scale.invert(step / STEPS));
   const seekTo = (value: number) => player.seek(value >= STEPS ? Infinity : scale.invert(value / STEPS));
 
   return (
@@ -61,17 +62,20 @@ export function Scrubber({ landmarks, covered }: { landmarks: Landmarks; covered
       <View style={transport.track}>
         <View style={[transport.played, { width: `${(100 * step) / STEPS}%` }]} />
       </View>
-      {!covered && <ScrubberMarks landmarks={landmarks} scale={scale} sprint={header.type === 'sprint_qualifying'} />}
+      {!covered && <ScrubberMarks landmarks={landmarks} scale={scale} type={header.type} />}
       <Times endMs={covered ? null : endMs} />
       <Slider
         testID="scrubber"
-        aria-label={t('transport.position')}
+        // A phone's own slider does not read the `aria-` props.
+        accessibilityLabel={t('transport.position')}
+        accessibilityValue={{ text: spoken }}
         aria-valuemin={0}
         aria-valuemax={STEPS}
         aria-valuenow={step}
-        aria-valuetext={formatDuration(scale.invert(step / STEPS))}
+        aria-valuetext={spoken}
         {...(Platform.OS === 'web' && { tabIndex: 0 })}
         maximumValue={STEPS}
+        step={1}
         value={grabbedAt ?? step}
         tapToSeek
         minimumTrackTintColor="transparent"

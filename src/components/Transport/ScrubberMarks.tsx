@@ -1,8 +1,10 @@
 import { memo, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
+import type { SessionType } from '../../../timing/model/calendar';
 import type { FlagPeriod, Landmarks } from '../../../timing/replay/landmarks';
 import { useSize } from '../../hooks/useSize';
+import { useWording } from '../../hooks/useWording';
 import { palette, type Tone } from '../../styles/tokens';
 import { transport } from '../../styles/transport.styles';
 import type { ScrubberScale } from '../../utils/scrubberScale';
@@ -19,12 +21,13 @@ const LETTER_WIDTH = 7.5;
 interface Props {
   landmarks: Landmarks;
   scale: ScrubberScale;
-  sprint: boolean;
+  type: SessionType;
 }
 
 /** Flags, Safety Cars and qualifying parts, drawn above the scrubber's track. */
-export const ScrubberMarks = memo(function ScrubberMarks({ landmarks, scale, sprint }: Props): ReactElement {
+export const ScrubberMarks = memo(function ScrubberMarks({ landmarks, scale, type }: Props): ReactElement {
   const { t } = useTranslation('session');
+  const wording = useWording();
   const [{ width }, measuring] = useSize();
   const { flags, parts, startMs, finishMs } = landmarks;
   const along = (ms: number): number => width * scale(ms);
@@ -38,8 +41,7 @@ export const ScrubberMarks = memo(function ScrubberMarks({ landmarks, scale, spr
     const right = left + size + LETTER_WIDTH / 2;
     if (labels.every((other) => right <= other.left || left >= other.right)) labels.push({ text, tone, left, right });
   };
-  for (const { part, offsetMs } of parts)
-    label(t(sprint ? 'jump.sprintPart' : 'jump.part', { part }), 'mist', offsetMs);
+  for (const { part, offsetMs } of parts) label(wording.part(type, part), 'mist', offsetMs);
   for (const kind of ['red', 'safetyCar', 'virtualSafetyCar'] as const) {
     for (const flag of flags) if (flag.kind === kind) label(t(`mark.${kind}`), FLAG_TONES[kind], flag.fromMs);
   }

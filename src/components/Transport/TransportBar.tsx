@@ -1,13 +1,13 @@
-import { useState, type ReactElement } from 'react';
+import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { ActivityIndicator, View } from 'react-native';
 import { SKIP_MS } from '../../constants/limits';
+import { useCover } from '../../hooks/useCover';
 import { useLandmarks } from '../../hooks/useLandmarks';
 import { useSessionSource } from '../../hooks/useSessionFrame';
 import { useTransportKeys } from '../../hooks/useTransportKeys';
 import { player } from '../../services/player';
 import { useLiveStore } from '../../store/useLiveStore';
-import { usePreferencesStore } from '../../store/usePreferencesStore';
 import { useReplayStore } from '../../store/useReplayStore';
 import { frame } from '../../styles/frame.styles';
 import { palette } from '../../styles/tokens';
@@ -57,13 +57,12 @@ function SkipButton({ way }: { way: 'back' | 'forward' }): ReactElement {
 /** `flat` puts both rows side by side, for a window with little height. */
 export function TransportBar({ flat }: { flat: boolean }): ReactElement {
   const { t } = useTranslation('session');
-  const { live } = useSessionSource();
+  const { live, header } = useSessionSource();
   const speed = useReplayStore((store) => store.speed);
   // At the live edge there is nothing to speed through.
   const atLiveEdge = useLiveStore(({ following }) => live && following);
   const landmarks = useLandmarks();
-  const [revealed, setRevealed] = useState(false);
-  const covered = usePreferencesStore(({ hideResults }) => hideResults) && !revealed;
+  const { covered, reveal } = useCover(header.key);
   useTransportKeys();
 
   return (
@@ -88,7 +87,7 @@ export function TransportBar({ flat }: { flat: boolean }): ReactElement {
             onChange={player.setSpeed}
           />
         )}
-        <JumpChips landmarks={landmarks} onReveal={covered ? () => setRevealed(true) : null} />
+        <JumpChips landmarks={landmarks} onReveal={covered ? reveal : null} />
       </View>
     </View>
   );

@@ -7,7 +7,7 @@ import { isRacing } from '../../../timing/model/calendar';
 import { safetyCarComingIn } from '../../../timing/raceControl/trackFlags';
 import type { SessionPhase } from '../../../timing/model/session';
 import { useSessionFrame, useSessionSource } from '../../hooks/useSessionFrame';
-import { partName } from '../../screens/Session/Leaderboard/partName';
+import { useWording } from '../../hooks/useWording';
 import { palette, radii, space, type Tone } from '../../styles/tokens';
 import { formatDuration, formatLapTime } from '../../utils/lapTime';
 import { Figure } from '../Figure';
@@ -43,7 +43,7 @@ function TrackFlag(): ReactElement {
       <Glyph name={icon} size={16} tone={filled ? 'night' : tone} />
       <Words
         testID="status-flag"
-        aria-live="polite"
+        accessibilityLiveRegion="polite"
         bold
         tone={filled ? 'night' : tone}
         numberOfLines={2}
@@ -57,11 +57,12 @@ function TrackFlag(): ReactElement {
 
 function Progress(): ReactElement | null {
   const { t } = useTranslation('leaderboard');
+  const wording = useWording();
   const { type } = useSessionSource().header;
   const part = useSessionFrame(({ qualifying }) => qualifying?.part);
   const lap = useSessionFrame(({ clock }) => clock.lap);
   const totalLaps = useSessionFrame(({ clock }) => clock.totalLaps);
-  const written = part ? partName({ t, type }, part) : lap && t(totalLaps ? 'lapOf' : 'lap', { lap, totalLaps });
+  const written = part ? wording.part(type, part) : lap && t(totalLaps ? 'lapOf' : 'lap', { lap, totalLaps });
   return written ? (
     <Figure testID="status-lap" size="body" bold style={styles.whole}>
       {written}
@@ -93,7 +94,7 @@ function TimeLeft(): ReactElement {
   const remaining = useSessionFrame(({ clock }) => clock.remaining);
   const time = remaining === null ? '–:––' : formatDuration(remaining);
   return (
-    <View role="timer" aria-label={remaining === null ? t('noClock') : t('remaining', { time })}>
+    <View accessible role="timer" aria-label={remaining === null ? t('noClock') : t('remaining', { time })}>
       <Figure testID="status-remaining" size="body" tone="mist">
         {time}
       </Figure>

@@ -19,7 +19,7 @@ interface Props {
 }
 
 function PartTimes({ row, rows, type }: Props & { row: Classified }): ReactElement {
-  const { t } = useTranslation('grandPrix');
+  const wording = useWording();
   return (
     <View style={table.parts}>
       {PARTS.map((part) => {
@@ -27,7 +27,7 @@ function PartTimes({ row, rows, type }: Props & { row: Classified }): ReactEleme
         const best = timeMs !== null && rows.every((other) => (other.partBests[part] ?? Infinity) >= timeMs);
         return (
           <Figure key={part} testID={`part-${part + 1}`} size="caption" tone="ash" style={table.partCell}>
-            {timeMs !== null && `${t(type === 'qualifying' ? 'part' : 'sprintPart', { number: part + 1 })} `}
+            {timeMs !== null && `${wording.part(type, part + 1)} `}
             <Figure size="caption" bold={best} tone={best ? 'sessionBest' : 'chalk'}>
               {formatLapTime(timeMs)}
             </Figure>

@@ -11,7 +11,6 @@ import { useSessionFrame, useSessionSource } from '../../../hooks/useSessionFram
 import { useWording } from '../../../hooks/useWording';
 import { detail } from '../../../styles/driverDetail.styles';
 import { formatLapTime } from '../../../utils/lapTime';
-import { partName } from '../Leaderboard/partName';
 import { GapTrend } from './GapTrend';
 import { LapCaptions, LapRow } from './LapRow';
 import { StintList } from './StintList';
@@ -37,7 +36,7 @@ function SummaryCard({ position, gridPosition, bestLap, partBests, laps, stops }
   const best: [string, string] = [t('column.bestLap'), formatLapTime(bestLap)];
   const cells: [caption: string, value: string][] = [[t('detail.place'), wording.ordinal(position)]];
   if (isQualifying(type)) {
-    partBests.forEach((timeMs, index) => cells.push([partName({ t, type }, index + 1), formatLapTime(timeMs)]));
+    partBests.forEach((timeMs, index) => cells.push([wording.part(type, index + 1), formatLapTime(timeMs)]));
   } else if (isRacing(type)) {
     cells.push([t('detail.grid'), gridPosition ? wording.ordinal(gridPosition) : ''], best, [
       t('detail.stops'),

@@ -1,7 +1,6 @@
 import { memo, type ReactElement } from 'react';
 import { Text, View, type TextStyle } from 'react-native';
 import type { Column } from './arrangements';
-import { partName } from './partName';
 import { useTable } from './tableContext';
 import { CAPTION_HEIGHT, isWords, type CellPlace } from './tableLayout';
 
@@ -17,10 +16,10 @@ function placeOf({ column, band, left, width }: CellPlace, scale: number): TextS
 
 /** For the eye only: each row tells a screen reader what its figures are. */
 export const Captions = memo(function Captions({ gapsFromCode }: { gapsFromCode: string | undefined }): ReactElement {
-  const table = useTable();
-  const { styles, layout, t } = table;
+  const { styles, layout, t, wording, type } = useTable();
   const caption = (column: Column): string => {
-    if (column === 'part1' || column === 'part2' || column === 'part3') return partName(table, Number(column.at(-1)));
+    if (column === 'part1' || column === 'part2' || column === 'part3')
+      return wording.part(type, Number(column.at(-1)));
     return column === 'gap' && gapsFromCode ? t('gapsFromCaption', { code: gapsFromCode }) : t(`column.${column}`);
   };
   return (

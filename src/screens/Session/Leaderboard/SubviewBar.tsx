@@ -4,6 +4,7 @@ import { StyleSheet, View } from 'react-native';
 import { IconAction } from '../../../components/IconAction';
 import { TeamStripe } from '../../../components/TeamStripe';
 import { Words } from '../../../components/Words';
+import { useBackButton } from '../../../hooks/useBackButton';
 import { useSessionFrame } from '../../../hooks/useSessionFrame';
 import { space } from '../../../styles/tokens';
 
@@ -17,6 +18,7 @@ interface Props {
 export function SubviewBar({ driverNumber, onClose }: Props): ReactElement {
   const { t } = useTranslation('leaderboard');
   const driver = useSessionFrame(({ drivers }) => drivers[driverNumber ?? '']);
+  useBackButton(onClose);
   return (
     <View style={styles.bar}>
       <IconAction testID="back-to-leaderboard" icon="chevron-back" label={t('tools.back')} onPress={onClose} />

@@ -8,7 +8,6 @@ import { ActivityCell } from './ActivityCell';
 import { SECTORS, type Column } from './arrangements';
 import { DriverCell } from './DriverCell';
 import { MiniSectors } from './MiniSectors';
-import { partName } from './partName';
 import { placesGained, rankingLap, type RowFacts } from './rowFacts';
 import { useTable, type Table } from './tableContext';
 import { TimeCell } from './TimeCell';
@@ -100,7 +99,7 @@ export function rowCell(column: Column, facts: RowFacts, table: Table): ReactEle
           activity={facts.activity}
           pitEntryMs={line.pitEntryMs}
           delta={facts.delta}
-          leftIn={line.knockedOut ? partName(table, line.qualiPart) : ''}
+          leftIn={line.knockedOut ? wording.part(table.type, line.qualiPart) : ''}
         />
       );
     case 'gap':

@@ -3,7 +3,6 @@ import type { SessionType } from '../../../../timing/model/calendar';
 import type { Wording } from '../../../i18n/wording';
 import { formatLapTime } from '../../../utils/lapTime';
 import { remembered } from '../../../utils/remembered';
-import { partName } from './partName';
 import { placesGained, rankingLap, type RowFacts } from './rowFacts';
 
 export interface Speech {
@@ -14,9 +13,7 @@ export interface Speech {
 }
 
 /** Makes a function that gives a row as a screen reader says it. */
-export function rowSpeaker(speech: Speech): (facts: RowFacts) => string {
-  const { t, wording, racing } = speech;
-  const [ordinal, compound] = [remembered(wording.ordinal), remembered(wording.compound)];
+export function rowSpeaker({ t, wording, type, racing }: Speech): (facts: RowFacts) => string {
   const named = (name: 'bestLap' | 'gap' | 'interval' | 'lastLap', figure: string) =>
     figure && `${t(`spoken.${name}`)} ${figure}`;
 
@@ -24,17 +21,17 @@ export function rowSpeaker(speech: Speech): (facts: RowFacts) => string {
     const gained = out ? 0 : placesGained(line);
     const lastLapRank = (['overallBest', 'personalBest'] as const).find((rank) => rank === line.lastLapStatus);
     const clauses = [
-      ordinal(line.position),
+      wording.ordinal(line.position),
       driver.fullName,
       driver.teamName,
-      activity && t(`spoken.activity.${activity}`, { part: partName(speech, line.qualiPart) }),
+      activity && t(`spoken.activity.${activity}`, { part: wording.part(type, line.qualiPart) }),
       dropZone && t('spoken.dropZone'),
       !racing && named('bestLap', formatLapTime(rankingLap(line))),
       gap.startsWith('LAP') ? t('spoken.leading') : named('gap', wording.gap(gap)),
       line.position > 1 && named('interval', wording.gap(line.interval)),
       !out && named('lastLap', formatLapTime(line.lastLap)),
       !out && lastLapRank && t(`spoken.${lastLapRank}`),
-      line.tyreAge !== null && t('spoken.tyre', { compound: compound(line.compound), count: line.tyreAge }),
+      line.tyreAge !== null && t('spoken.tyre', { compound: wording.compound(line.compound), count: line.tyreAge }),
       racing && t('spoken.stops', { count: line.stops }),
       gained !== 0 && t(gained > 0 ? 'spoken.gained' : 'spoken.lost', { count: Math.abs(gained) }),
       racing && fastest && t('spoken.fastestLap'),

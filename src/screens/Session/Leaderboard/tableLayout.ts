@@ -1,3 +1,4 @@
+import { sum } from '../../../../timing/results/points';
 import { TOUCH_TARGET } from '../../../styles/tokens';
 import { ARRANGEMENTS, type Bands, type Column, type Slot, type TableKind } from './arrangements';
 
@@ -48,8 +49,7 @@ interface Room {
 
 type Widths = Record<Column, number>;
 
-const total = (values: readonly number[]): number => values.reduce((sum, value) => sum + value, 0);
-const slotWidth = (slot: Slot, widths: Widths): number => total([slot].flat().map((column) => widths[column]));
+const slotWidth = (slot: Slot, widths: Widths): number => sum([slot].flat().map((column) => widths[column]));
 
 /** A stack is the slots that lie one above the other. */
 const stackWidths = (bands: Bands, widths: Widths): number[] =>
@@ -58,8 +58,8 @@ const stackWidths = (bands: Bands, widths: Widths): number[] =>
 /** Spare room is shared between the stacks. In a stack, words start together and figures end together. */
 function spread(bands: Bands, widths: Widths, scale: number, width: number): Pick<TableLayout, 'cells' | 'rules'> {
   const stacks = stackWidths(bands, widths);
-  const padding = (width / scale - 2 * ROW_MARGIN - LEAD_WIDTH - total(stacks)) / stacks.length / 2;
-  const edges = stacks.map((_, stack) => LEAD_WIDTH + total(stacks.slice(0, stack)) + 2 * padding * stack);
+  const padding = (width / scale - 2 * ROW_MARGIN - LEAD_WIDTH - sum(stacks)) / stacks.length / 2;
+  const edges = stacks.map((_, stack) => LEAD_WIDTH + sum(stacks.slice(0, stack)) + 2 * padding * stack);
   const cells = bands.flatMap((slots, band) =>
     slots.flatMap((slot, stack) => {
       const columns = [slot].flat();
@@ -78,7 +78,7 @@ function spread(bands: Bands, widths: Widths, scale: number, width: number): Pic
 export function tableLayout({ kind, width, height, rows, compact, fontScale }: Room): TableLayout {
   const { widths, wide, stacked, tall, brief } = ARRANGEMENTS[kind];
   const fit = (bands: Bands): number =>
-    width / (LEAD_WIDTH + 2 * ROW_MARGIN + total(stackWidths(bands, widths).map((one) => one + 2 * RULE_CLEARANCE)));
+    width / (LEAD_WIDTH + 2 * ROW_MARGIN + sum(stackWidths(bands, widths).map((one) => one + 2 * RULE_CLEARANCE)));
   const fits = (bands: Bands): boolean => fit(bands) >= LEAST_SCALE * fontScale;
   const bands = fits(wide) ? wide : compact ? brief : fits(stacked) ? stacked : tall;
 
