@@ -2,7 +2,6 @@ import type { TFunction } from 'i18next';
 import type { SessionType } from '../../../../timing/model/calendar';
 import type { Wording } from '../../../i18n/wording';
 import { formatLapTime } from '../../../utils/lapTime';
-import { remembered } from '../../../utils/remembered';
 import { placesGained, rankingLap, type RowFacts } from './rowFacts';
 
 export interface Speech {
