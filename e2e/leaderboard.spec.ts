@@ -50,10 +50,11 @@ test('rows slide on an overtake, but not on a seek or under reduced motion', asy
   const beforePass = () => `${CHINA_SPRINT}?at=00:47:29.50${visits++}`;
   await page.goto(archiveUrl + beforePass());
   await page.evaluate(() => {
-    const isOffset = (row) => !row.parentElement.style.transform.includes('(0px)');
-    new MutationObserver(() => {
-      window['slid'] ||= [...document.querySelectorAll('[data-testid^=timing-row-]')].some(isOffset);
-    }).observe(document.body, { subtree: true, attributeFilter: ['style'] });
+    const { animate } = Element.prototype;
+    Element.prototype.animate = function (...motion) {
+      window['slid'] ||= this.querySelector('[data-testid=timing-row-44]');
+      return animate.apply(this, motion);
+    };
   });
   const slidesWith = async (control: string) => {
     await followLink(page, beforePass());

@@ -5,7 +5,7 @@ import { movePlayhead, playhead } from './playhead';
 import { failureCodeOf } from './relayHttp';
 
 /** Of session time, so that an update brings as few changes at 4x as at 1x, and no frame has a backlog to draw. */
-const PUBLISH_EVERY_MS = 100;
+const PUBLISH_EVERY_MS = 50;
 const SLOW_PUBLISH_EVERY_MS = 1_000;
 /** A longer wait between frames means that the app was in the background, where a replay stands still. */
 const LONGEST_FRAME_MS = 2_000;

@@ -5,7 +5,7 @@ import type { SessionSource, Speed } from '../types/player';
 
 interface ReplayStore {
   source: SessionSource | null;
-  /** The session at the playhead, about ten times in each of its seconds. Null until the first chunk is in. */
+  /** The session at the playhead, up to twenty times in each of its seconds. Null until the first chunk is in. */
   state: SessionState | null;
   /** The same once a second and after a jump, which is enough for a pane that is out of sight. */
   slowState: SessionState | null;

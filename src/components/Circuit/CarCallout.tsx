@@ -1,6 +1,7 @@
-import type { ReactElement } from 'react';
+import type { ReactElement, ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
+import { useShallow } from 'zustand/react/shallow';
 import { useSessionFrame, useSessionSource } from '../../hooks/useSessionFrame';
 import { useWording } from '../../hooks/useWording';
 import { palette, radii, space } from '../../styles/tokens';
@@ -10,7 +11,13 @@ import { TeamStripe } from '../TeamStripe';
 import { TyreMark } from '../TyreMark';
 import { Words } from '../Words';
 
-function Reading({ caption, value, testID }: { caption: string; value: string; testID: string }): ReactElement {
+interface ReadingProps {
+  caption: string;
+  value: ReactNode;
+  testID: string;
+}
+
+function Reading({ caption, value, testID }: ReadingProps): ReactElement {
   return (
     <View accessible style={styles.reading}>
       <Words size="caption" tone="ash" numberOfLines={1} maxFontSizeMultiplier={1.1}>
@@ -23,11 +30,9 @@ function Reading({ caption, value, testID }: { caption: string; value: string; t
   );
 }
 
-function Speed({ car }: { car: string }): ReactElement {
-  const { t } = useTranslation('track');
+function Speed({ car }: { car: string }): string {
   const { timeline } = useSessionSource();
-  const speed = useSessionFrame(({ offsetMs }) => timeline.carAt(car, offsetMs)?.speed);
-  return <Reading testID="callout-speed" caption={t('callout.speed')} value={String(speed ?? '')} />;
+  return String(useSessionFrame(({ offsetMs }) => timeline.carAt(car, offsetMs)?.speed) ?? '–');
 }
 
 /** The selected car's place, gaps, tyre and speed, in a corner so that the race stays in view. */
@@ -35,7 +40,14 @@ export function CarCallout({ car }: { car: string }): ReactElement | null {
   const { t } = useTranslation('track');
   const wording = useWording();
   const driver = useSessionFrame(({ drivers }) => drivers[car]);
-  const line = useSessionFrame(({ lines }) => lines.find(({ driverNumber }) => driverNumber === car));
+  const line = useSessionFrame(
+    useShallow(({ lines }) => {
+      const whole = lines.find(({ driverNumber }) => driverNumber === car);
+      if (!whole) return null;
+      const { position, compound, gapToLeader, interval } = whole;
+      return { position, compound, gapToLeader, interval };
+    }),
+  );
   if (!driver || !line) return null;
   const ahead = (gap: string) => (line.position === 1 ? '' : wording.gap(gap));
   return (
@@ -50,7 +62,7 @@ export function CarCallout({ car }: { car: string }): ReactElement | null {
       </View>
       <Reading testID="callout-gap" caption={t('callout.gap')} value={ahead(line.gapToLeader)} />
       <Reading testID="callout-interval" caption={t('callout.interval')} value={ahead(line.interval)} />
-      <Speed car={car} />
+      <Reading testID="callout-speed" caption={t('callout.speed')} value={<Speed car={car} />} />
     </View>
   );
 }

@@ -15,8 +15,8 @@ import { Figure } from '../Figure';
 import { Words } from '../Words';
 import { ScrubberMarks } from './ScrubberMarks';
 
-/** Finer than a pixel on any screen, so that the slider need not be drawn again for less. */
-const STEPS = 2000;
+/** About a pixel on the widest track, so that the slider need not be drawn again for less. */
+const STEPS = 1000;
 
 function Times({ endMs }: { endMs: number | null }): ReactElement {
   const { t } = useTranslation(['session', 'failures']);

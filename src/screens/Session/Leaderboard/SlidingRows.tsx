@@ -1,13 +1,12 @@
-import { memo, useEffect, useLayoutEffect, useRef, useState, type ReactElement, type RefObject } from 'react';
-import { Animated, Easing, Platform } from 'react-native';
+import { memo, useEffect, useLayoutEffect, useRef, type ReactElement, type RefObject } from 'react';
 import { useShallow } from 'zustand/react/shallow';
 import { useReducedMotion } from '../../../hooks/useReducedMotion';
 import { useSessionFrame } from '../../../hooks/useSessionFrame';
 import { useReplayStore } from '../../../store/useReplayStore';
+import { Slide } from './Slide';
+import type { SlideHandle } from './slideTypes';
 import { useTable } from './tableContext';
 import { TimingRow } from './TimingRow';
-
-const SLIDE = { toValue: 0, duration: 320, easing: Easing.out(Easing.cubic), useNativeDriver: Platform.OS !== 'web' };
 
 interface Props {
   car: string;
@@ -18,19 +17,17 @@ interface Props {
 /** The row is laid out in its new place at once; an offset carries it there from the old one. */
 const SlidingRow = memo(function SlidingRow({ car, place, maySlide }: Props): ReactElement {
   const { rowHeight } = useTable().layout;
-  const [offset] = useState(() => new Animated.Value(0));
+  const slide = useRef<SlideHandle>(null);
   const placed = useRef(place);
   useLayoutEffect(() => {
     const places = placed.current - place;
     placed.current = place;
-    if (places === 0) return;
-    offset.setValue(maySlide.current ? places * rowHeight : 0);
-    if (maySlide.current) Animated.timing(offset, SLIDE).start();
-  }, [place, rowHeight, maySlide, offset]);
+    if (places !== 0 && maySlide.current) slide.current?.slideFrom(places * rowHeight);
+  }, [place, rowHeight, maySlide]);
   return (
-    <Animated.View style={{ transform: [{ translateY: offset }] }}>
+    <Slide ref={slide}>
       <TimingRow car={car} />
-    </Animated.View>
+    </Slide>
   );
 });
 

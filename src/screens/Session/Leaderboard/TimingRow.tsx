@@ -7,15 +7,55 @@ import { looks } from '../../../styles/leaderboard.styles';
 import { rowCell } from './rowCell';
 import { useTable } from './tableContext';
 
-interface ButtonProps {
-  car: string;
-  sentence: string;
+interface PlaceProps {
+  position: number;
+  colour: string;
+  out: boolean;
+  dropZone: boolean;
   selected: boolean;
 }
 
+const Place = memo(function Place({ position, colour, out, dropZone, selected }: PlaceProps): ReactElement {
+  const { styles } = useTable();
+  const plate = [out && looks.quiet, selected && looks.selectedPlate, dropZone && looks.dropZonePlate];
+  return (
+    <>
+      <TeamStripe colour={colour} style={styles.stripe} />
+      <Text testID="position" allowFontScaling={false} style={[styles.plate, plate]}>
+        {position}
+      </Text>
+    </>
+  );
+});
+
+interface PartProps {
+  car: string;
+  selected: boolean;
+}
+
+/** Reads its own facts, so that a change in one row renders no other. */
+function RowCells({ car, selected }: PartProps): ReactElement | null {
+  const table = useTable();
+  const facts = useSessionFrame((state) => table.factsAt(state).get(car));
+  if (!facts) return null;
+  const { line, driver, out, dropZone } = facts;
+  return (
+    <>
+      <Place position={line.position} colour={driver.teamColour} out={out} dropZone={dropZone} selected={selected} />
+      {table.layout.cells.map(({ column }) => (
+        <Fragment key={column}>{rowCell(column, facts, table)}</Fragment>
+      ))}
+    </>
+  );
+}
+
 /** Lies over the figures, and is all that a screen reader meets of the row. */
-const RowButton = memo(function RowButton({ car, sentence, selected }: ButtonProps): ReactElement {
-  const { t, onPressRow } = useTable();
+function RowButton({ car, selected }: PartProps): ReactElement {
+  const { t, factsAt, sentenceOf, onPressRow } = useTable();
+  const sentence = useSessionFrame((state) => {
+    const facts = factsAt(state).get(car);
+    return facts && sentenceOf(facts);
+  });
   return (
     <Pressable
       role="button"
@@ -27,29 +67,17 @@ const RowButton = memo(function RowButton({ car, sentence, selected }: ButtonPro
       style={({ pressed }) => [looks.rowButton, selected && looks.selectedButton, pressed && looks.pressedButton]}
     />
   );
-});
+}
 
-/** Reads its own facts, so that a change in one row renders no other. */
-export const TimingRow = memo(function TimingRow({ car }: { car: string }): ReactElement | null {
-  const table = useTable();
-  const { styles, layout } = table;
-  const facts = useSessionFrame((state) => table.factsAt(state).get(car));
+export const TimingRow = memo(function TimingRow({ car }: { car: string }): ReactElement {
+  const { styles } = useTable();
   const selected = usePreferencesStore(({ selectedDriver }) => selectedDriver === car);
-  if (!facts) return null;
-
-  const plate = [facts.out && looks.quiet, selected && looks.selectedPlate, facts.dropZone && looks.dropZonePlate];
   return (
     <View testID={`timing-row-${car}`} aria-current={selected} style={[styles.row, selected && looks.selectedRow]}>
       <View aria-hidden style={looks.figures}>
-        <TeamStripe colour={facts.driver.teamColour} style={styles.stripe} />
-        <Text testID="position" allowFontScaling={false} style={[styles.plate, plate]}>
-          {facts.line.position}
-        </Text>
-        {layout.cells.map(({ column }) => (
-          <Fragment key={column}>{rowCell(column, facts, table)}</Fragment>
-        ))}
+        <RowCells car={car} selected={selected} />
       </View>
-      <RowButton car={car} sentence={table.sentenceOf(facts)} selected={selected} />
+      <RowButton car={car} selected={selected} />
     </View>
   );
 });

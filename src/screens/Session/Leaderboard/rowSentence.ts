@@ -16,7 +16,7 @@ export function rowSpeaker({ t, wording, type, racing }: Speech): (facts: RowFac
   const named = (name: 'bestLap' | 'gap' | 'interval' | 'lastLap', figure: string) =>
     figure && `${t(`spoken.${name}`)} ${figure}`;
 
-  return ({ line, driver, gap, activity, out, dropZone, fastest, penalty, investigated }) => {
+  const compose = ({ line, driver, gap, activity, out, dropZone, fastest, penalty, investigated }: RowFacts) => {
     const gained = out ? 0 : placesGained(line);
     const lastLapRank = (['overallBest', 'personalBest'] as const).find((rank) => rank === line.lastLapStatus);
     const clauses = [
@@ -39,4 +39,6 @@ export function rowSpeaker({ t, wording, type, racing }: Speech): (facts: RowFac
     ];
     return `${clauses.filter(Boolean).join(', ')}.`;
   };
+  const composed = new WeakMap<RowFacts, string>();
+  return (facts) => composed.get(facts) ?? composed.set(facts, compose(facts)).get(facts)!;
 }
