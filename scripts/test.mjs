@@ -10,6 +10,7 @@ const bytecode = process.platform === 'linux' && process.arch !== 'x64' ? '--no-
 const STEPS = {
   lint: quietly('npm run --silent lint'),
   types: quietly('tsc'),
+  unused: quietly('knip'),
   unit: () => run('vitest run', { output }),
   native: () => run('jest', { output }),
   bundles: quietly(`expo export --platform ios --platform android --output-dir .cache/phone-bundles ${bytecode}`),
@@ -20,8 +21,8 @@ const STEPS = {
   },
 };
 
-/** Steps in one stage run side by side: each of those keeps only one core busy. */
-const STAGES = [['lint', 'types'], ['unit'], ['native'], ['bundles'], ['browser']];
+/** Steps in one stage run side by side: on two cores, each of those would leave one idle. */
+const STAGES = [['lint', 'types', 'unused'], ['unit'], ['native', 'bundles'], ['browser']];
 
 const USAGE = `Usage: npm test -- [step...]
 
@@ -29,6 +30,7 @@ Installs what is missing, then runs every step, or those named.
 
   lint     ESLint and Prettier
   types    tsc
+  unused   knip
   unit     Vitest
   native   Jest, with the iOS and Android presets
   bundles  expo export for iOS and Android
