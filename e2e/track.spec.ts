@@ -91,6 +91,7 @@ test.describe('on a phone', () => {
     expect(tilted.wider).toBeCloseTo(1, 0);
 
     await page.getByTestId('track-2d').tap();
+    await expect.poll(() => pictureOf(page)).toEqual(whole);
     await touchDrag(page, [[near(-160), near(160)]]);
     await expect(page.getByTestId('page-leaderboard')).toHaveAttribute('aria-selected', 'true');
   });

@@ -33,6 +33,7 @@ export const transport = StyleSheet.create({
   chip: { justifyContent: 'center', paddingHorizontal: 2, borderRadius: radii.segmented },
   chipLabel: { fontWeight: '500' },
   chipFace: {
+    alignItems: 'center',
     paddingHorizontal: space.sm,
     paddingVertical: space.sm,
     borderRadius: radii.segmented,
