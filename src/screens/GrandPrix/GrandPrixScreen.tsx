@@ -60,7 +60,7 @@ export function GrandPrixScreen({ route, navigation }: SeasonStackProps<'GrandPr
         {({ wide }) => (
           <>
             <Words tone="mist" style={styles.centred}>
-              {[...new Set(whereAndWhen)].filter(Boolean).join(' · ')}
+              {[...new Set(whereAndWhen)].filter(Boolean).join('\u00a0· ')}
             </Words>
             {chosen ? (
               <View style={wide ? styles.columns : styles.stack}>
